@@ -1,0 +1,33 @@
+package config_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"evenkeel/backend/internal/config"
+)
+
+func buildEnvironment(secret string) map[string]string {
+	return map[string]string{"JWT_SECRET": secret, "SMTP_HOST": "mail.example.test", "SMTP_FROM": "hello@example.test"}
+}
+
+func TestLoadNamesEveryMissingSetting(t *testing.T) {
+	_, err := config.Load(map[string]string{})
+	for _, expectedName := range []string{"JWT_SECRET", "SMTP_HOST", "SMTP_FROM"} {
+		assert.ErrorContains(t, err, expectedName)
+	}
+}
+
+func TestLoadRefusesAWeakSecret(t *testing.T) {
+	for _, secret := range []string{"short", strings.Repeat("ab", 32)} {
+		_, err := config.Load(buildEnvironment(secret))
+		assert.ErrorContains(t, err, "JWT_SECRET")
+	}
+}
+
+func TestLoadAcceptsTheRequiredSettings(t *testing.T) {
+	_, err := config.Load(buildEnvironment("9f86d081884c7d659a2feaa0c55ad015a3bf4f1b2b0b822c"))
+	assert.NoError(t, err)
+}

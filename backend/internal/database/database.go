@@ -1,0 +1,132 @@
+// Package database opens SQLite, migrates it and holds every query.
+package database
+
+import (
+	"context"
+	"embed"
+	"errors"
+	"fmt"
+	"io/fs"
+
+	"github.com/pressly/goose/v3"
+	"gorm.io/driver/sqlite"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+//go:embed migrations/*.sql
+var migrationFiles embed.FS
+
+// InMemoryPath opens a database that lasts until Close.
+const InMemoryPath = ":memory:"
+
+const (
+	// synchronous=FULL makes an acknowledged commit survive a power loss.
+	connectionOptions = "?_journal_mode=WAL&_synchronous=FULL&_busy_timeout=5000&_foreign_keys=on&_secure_delete=on"
+	readerCount       = 4
+)
+
+// Database has one writer connection and separate reader connections.
+type Database struct {
+	writer *gorm.DB
+	reader *gorm.DB
+}
+
+// Queries runs statements on a reader, or within a write transaction.
+type Queries struct {
+	db *gorm.DB
+}
+
+// Open opens the database at path and applies pending migrations.
+func Open(ctx context.Context, path string) (*Database, error) {
+	writer, err := openPool(path+connectionOptions+"&_txlock=immediate", 1)
+	if err != nil {
+		return nil, fmt.Errorf("open database path=%s: %w", path, err)
+	}
+	if err := applyMigrations(ctx, writer); err != nil {
+		return nil, fmt.Errorf("migrate database path=%s: %w", path, err)
+	}
+	if path == InMemoryPath {
+		// An in-memory database is private to its connection.
+		return &Database{writer: writer, reader: writer}, nil
+	}
+	reader, err := openPool(path+connectionOptions+"&_query_only=on", readerCount)
+	if err != nil {
+		return nil, fmt.Errorf("open readers path=%s: %w", path, err)
+	}
+	return &Database{writer: writer, reader: reader}, nil
+}
+
+// Read returns queries that see committed data. Do not call it inside Write.
+func (d *Database) Read(ctx context.Context) *Queries {
+	return &Queries{db: d.reader.WithContext(ctx)}
+}
+
+// Write runs operation in a transaction, which is durable when Write returns nil.
+func (d *Database) Write(ctx context.Context, operation func(queries *Queries) error) error {
+	// Cancellation would discard the connection, and with it an in-memory database.
+	return d.writer.WithContext(context.WithoutCancel(ctx)).Transaction(func(transaction *gorm.DB) error {
+		return operation(&Queries{db: transaction})
+	})
+}
+
+// Close closes every connection.
+func (d *Database) Close() error {
+	return errors.Join(closePool(d.reader), closePool(d.writer))
+}
+
+// GetEpoch returns the value that identifies this database's sequence history.
+func (q *Queries) GetEpoch() (string, error) {
+	var epoch string
+	err := q.db.Raw("SELECT value FROM database_epoch").Scan(&epoch).Error
+	return epoch, err
+}
+
+func openPool(dataSourceName string, connectionCount int) (*gorm.DB, error) {
+	// GORM's logger is off because it prints SQL values, which hold members' text.
+	db, err := gorm.Open(sqlite.Open(dataSourceName), &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true})
+	if err != nil {
+		return nil, err
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	pool.SetMaxOpenConns(connectionCount)
+	pool.SetMaxIdleConns(connectionCount)
+	return db, nil
+}
+
+func closePool(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+func applyMigrations(ctx context.Context, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	migrations, err := fs.Sub(migrationFiles, "migrations")
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, migrations)
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return err
+}
+
+// findOne returns the first row of query, or nil when it has none.
+func findOne[Row any](query *gorm.DB) (*Row, error) {
+	var rows []Row
+	if err := query.Limit(1).Find(&rows).Error; err != nil || len(rows) == 0 {
+		return nil, err
+	}
+	return &rows[0], nil
+}

@@ -1,0 +1,73 @@
+package database
+
+import (
+	"gorm.io/gorm/clause"
+
+	"evenkeel/backend/api"
+	"evenkeel/backend/internal/models"
+)
+
+// recordInsertBatchSize keeps a statement below SQLite's limit of 32,766 variables.
+const recordInsertBatchSize = 500
+
+// FindRecord returns the record or its tombstone, or nil when neither exists.
+func (q *Queries) FindRecord(userID string, key models.RecordKey) (*models.Record, error) {
+	return findOne[models.Record](q.db.Where("user_id = ? AND type = ? AND id = ?", userID, key.Type, key.ID))
+}
+
+// FindRecords returns the stored records and tombstones among keys.
+func (q *Queries) FindRecords(userID string, keys []models.RecordKey) (map[models.RecordKey]*models.Record, error) {
+	idsByType := map[api.RecordType][]string{}
+	for _, key := range keys {
+		idsByType[key.Type] = append(idsByType[key.Type], key.ID)
+	}
+	recordsByKey := make(map[models.RecordKey]*models.Record, len(keys))
+	for recordType, ids := range idsByType {
+		var records []*models.Record
+		if err := q.db.Where("user_id = ? AND type = ? AND id IN ?", userID, recordType, ids).Find(&records).Error; err != nil {
+			return nil, err
+		}
+		for _, record := range records {
+			recordsByKey[record.Key()] = record
+		}
+	}
+	return recordsByKey, nil
+}
+
+// GetLastSequence returns the account's highest sequence, or 0 when it has no records.
+func (q *Queries) GetLastSequence(userID string) (int64, error) {
+	var sequence int64
+	err := q.db.Raw("SELECT coalesce(max(sequence), 0) FROM records WHERE user_id = ?", userID).Scan(&sequence).Error
+	return sequence, err
+}
+
+// SaveRecords inserts or replaces records, and assigns each the account's next sequence.
+func (q *Queries) SaveRecords(userID string, records []*models.Record) error {
+	if len(records) == 0 {
+		return nil
+	}
+	sequence, err := q.GetLastSequence(userID)
+	if err != nil {
+		return err
+	}
+	for _, record := range records {
+		sequence++
+		record.UserID, record.Sequence = userID, sequence
+	}
+	return q.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(records, recordInsertBatchSize).Error
+}
+
+// ListChanges returns up to limit records and tombstones after afterSequence, in sequence order.
+func (q *Queries) ListChanges(userID string, afterSequence int64, limit int) ([]models.Record, error) {
+	var records []models.Record
+	err := q.db.Where("user_id = ? AND sequence > ?", userID, afterSequence).Order("sequence").Limit(limit).Find(&records).Error
+	return records, err
+}
+
+// ListLiveRecords returns up to limit records of recordType after afterSequence, without tombstones.
+func (q *Queries) ListLiveRecords(userID string, recordType api.RecordType, afterSequence int64, limit int) ([]models.Record, error) {
+	var records []models.Record
+	err := q.db.Where("user_id = ? AND sequence > ? AND type = ? AND NOT deleted", userID, afterSequence, recordType).
+		Order("sequence").Limit(limit).Find(&records).Error
+	return records, err
+}

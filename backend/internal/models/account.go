@@ -1,0 +1,25 @@
+package models
+
+// Account is a member's identity. Everything that the member writes is a Record.
+type Account struct {
+	ID          string
+	Email       string
+	CreatedAtMs int64
+}
+
+// Session is one signed-in device. Deleting the row revokes its tokens.
+type Session struct {
+	ID          string
+	UserID      string
+	ExpiresAtMs int64
+}
+
+// SignInCode is one requested code. It holds keyed hashes only.
+type SignInCode struct {
+	ID           int64
+	EmailHash    string
+	CodeHash     string
+	CreatedAtMs  int64
+	AttemptCount int
+	IsUsed       bool
+}
