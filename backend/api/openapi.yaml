@@ -108,6 +108,289 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/StoredRecord' }
         default: { $ref: '#/components/responses/Error' }
+  /features:
+    get:
+      operationId: getFeatures
+      security: []
+      responses:
+        '200':
+          description: What this server can deliver.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Features' }
+        default: { $ref: '#/components/responses/Error' }
+  /contacts/{id}/invite:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: sendInvite
+      description: Resends a `pending` invite, or invites a `notInvited` or `revoked` contact.
+      responses:
+        '200': { $ref: '#/components/responses/StoredRecord' }
+        default: { $ref: '#/components/responses/Error' }
+  /contacts/{id}/share-link:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+    get:
+      operationId: getShareLink
+      responses:
+        '200':
+          description: The link that the member passes on when `inviteDelivery` is `refused`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShareLink' }
+        default: { $ref: '#/components/responses/Error' }
+  /contacts/{id}/requests:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: sendSupportRequest
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SupportRequestRequest' }
+      responses:
+        '200':
+          description: The delivery result. A refusal also has status 200.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SupportRequestResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /received-invites:
+    get:
+      operationId: listReceivedInvites
+      responses:
+        '200':
+          description: The invites that this account claimed or that name its email.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReceivedInviteList' }
+        default: { $ref: '#/components/responses/Error' }
+  /received-invites/claim:
+    post:
+      operationId: claimInvite
+      description: Links the invite to this account. Its state does not change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClaimInviteRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/UpdatedInvite' }
+        default: { $ref: '#/components/responses/Error' }
+  /received-invites/{id}/response:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: respondToInvite
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InviteResponseRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/UpdatedInvite' }
+        default: { $ref: '#/components/responses/Error' }
+  /received-invites/{id}/quiet-hours:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+    put:
+      operationId: setInviteQuietHours
+      description: Equal times mean no quiet hours.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/QuietHours' }
+      responses:
+        '200': { $ref: '#/components/responses/UpdatedInvite' }
+        default: { $ref: '#/components/responses/Error' }
+  /received-invites/{id}/requests/{requestId}/answer:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+      - { name: requestId, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: answerSupportRequest
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SupportAnswerRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/UpdatedInvite' }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/{token}:
+    parameters:
+      - { name: token, in: path, required: true, schema: { type: string } }
+    get:
+      operationId: getInvitePage
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/InvitePage' }
+        default: { $ref: '#/components/responses/InvitePage' }
+  /invites/{token}/response:
+    parameters:
+      - { name: token, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: submitInviteResponse
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema: { $ref: '#/components/schemas/InviteResponseRequest' }
+      responses:
+        '303': { description: A redirect to the invite page. }
+        default: { $ref: '#/components/responses/InvitePage' }
+  /invites/{token}/quiet-hours:
+    parameters:
+      - { name: token, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: submitInviteQuietHours
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema: { $ref: '#/components/schemas/QuietHours' }
+      responses:
+        '303': { description: A redirect to the invite page. }
+        default: { $ref: '#/components/responses/InvitePage' }
+  /invites/{token}/requests/{requestId}/answer:
+    parameters:
+      - { name: token, in: path, required: true, schema: { type: string } }
+      - { name: requestId, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: submitSupportAnswer
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema: { $ref: '#/components/schemas/SupportAnswerRequest' }
+      responses:
+        '303': { description: A redirect to the invite page. }
+        default: { $ref: '#/components/responses/InvitePage' }
+  /assets/{name}:
+    parameters:
+      - { name: name, in: path, required: true, schema: { type: string } }
+    get:
+      operationId: getPageAsset
+      security: []
+      responses:
+        '200':
+          description: The stylesheet or a font of the invite page.
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      security: []
+      responses:
+        '200':
+          description: The universal links file.
+          content:
+            application/json:
+              schema: { type: object }
+        default: { $ref: '#/components/responses/Error' }
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAssetLinks
+      security: []
+      responses:
+        '200':
+          description: The App Links file.
+          content:
+            application/json:
+              schema: { type: array, items: { type: object } }
+        default: { $ref: '#/components/responses/Error' }
+  /devices/current:
+    put:
+      operationId: registerDevice
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceRequest' }
+      responses:
+        '204': { description: The push token belongs to this session until it ends. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unregisterDevice
+      responses:
+        '204': { description: This session has no push token. }
+        default: { $ref: '#/components/responses/Error' }
+  /subscription:
+    get:
+      operationId: getSubscription
+      responses:
+        '200':
+          description: The last known status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SubscriptionStatus' }
+        default: { $ref: '#/components/responses/Error' }
+  /subscription/verify:
+    post:
+      operationId: verifyPurchase
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VerifyPurchaseRequest' }
+      responses:
+        '200':
+          description: The status after the store confirmed the purchase.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SubscriptionStatus' }
+        default: { $ref: '#/components/responses/Error' }
+  /exports:
+    post:
+      operationId: createExport
+      responses:
+        '200':
+          description: Where to download the archive.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Export' }
+        default: { $ref: '#/components/responses/Error' }
+  /exports/{id}:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string } }
+    get:
+      operationId: downloadExport
+      responses:
+        '200':
+          description: The archive.
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /imports:
+    post:
+      operationId: restoreArchive
+      requestBody:
+        required: true
+        content:
+          application/zip:
+            schema: { type: string, format: binary }
+      responses:
+        '200':
+          description: What the restore changed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RestoreResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /account:
+    delete:
+      operationId: deleteAccount
+      responses:
+        '204': { description: The account is deleted. Its tokens now get status 410. }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -126,6 +409,16 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Record' }
+    UpdatedInvite:
+      description: The invite after the change.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ReceivedInvite' }
+    InvitePage:
+      description: An HTML page.
+      content:
+        text/html:
+          schema: { type: string }
   schemas:
     # Requests and responses
     ErrorResponse:
@@ -215,8 +508,163 @@ components:
           x-go-type: json.RawMessage
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
+    Features:
+      type: object
+      required: [companion, stores, channels, termsUrl, privacyUrl]
+      properties:
+        companion: { type: boolean }
+        stores:
+          type: array
+          description: The stores whose purchases this server can verify.
+          items: { $ref: '#/components/schemas/StoreOffer' }
+        channels: { type: array, items: { $ref: '#/components/schemas/Channel' } }
+        termsUrl: { type: string, nullable: true }
+        privacyUrl: { type: string, nullable: true }
+    StoreOffer:
+      type: object
+      required: [store, productId]
+      properties:
+        store: { $ref: '#/components/schemas/Store' }
+        productId: { type: string }
+    ShareLink:
+      type: object
+      required: [url, message]
+      properties:
+        url: { type: string }
+        message: { type: string, description: The invite's text with `url` in it. }
+    SupportRequestRequest:
+      type: object
+      required: [message]
+      properties:
+        message: { type: string, maxLength: 1000, pattern: '\S' }
+    SupportRequestResult:
+      type: object
+      required: [result]
+      properties:
+        result: { $ref: '#/components/schemas/DeliveryResult' }
+        reason: { $ref: '#/components/schemas/RefusalReason' }
+        nextAvailableAt: { $ref: '#/components/schemas/Instant' }
+        record: { $ref: '#/components/schemas/Record' }
+    ReceivedInviteList:
+      type: object
+      required: [invites]
+      properties:
+        invites: { type: array, items: { $ref: '#/components/schemas/ReceivedInvite' } }
+    ReceivedInvite:
+      type: object
+      required: [id, memberName, role, state, canAccept, requests]
+      properties:
+        id: { type: string }
+        memberName: { type: string }
+        role: { type: string, enum: [buddy, bodyDouble] }
+        state: { type: string, enum: [pending, accepted, declined] }
+        canAccept: { type: boolean }
+        quietHours: { $ref: '#/components/schemas/QuietHours' }
+        requests:
+          type: array
+          description: The latest 10 of the last 7 days, newest first. Empty unless `state` is `accepted`.
+          items: { $ref: '#/components/schemas/ReceivedRequest' }
+    ReceivedRequest:
+      type: object
+      required: [id, message, at]
+      properties:
+        id: { type: string }
+        message: { type: string }
+        at: { $ref: '#/components/schemas/Instant' }
+        answer: { $ref: '#/components/schemas/SupportAnswer' }
+    ClaimInviteRequest:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string, maxLength: 200 }
+    InviteResponseRequest:
+      type: object
+      required: [action]
+      properties:
+        action: { $ref: '#/components/schemas/InviteAction' }
+    SupportAnswerRequest:
+      type: object
+      required: [answer]
+      properties:
+        answer: { $ref: '#/components/schemas/SupportAnswer' }
+    DeviceRequest:
+      type: object
+      required: [platform, token]
+      properties:
+        platform: { $ref: '#/components/schemas/Platform' }
+        token:
+          type: string
+          description: The native APNs or FCM token.
+          maxLength: 1024
+          pattern: '^[A-Za-z0-9:_-]+$'
+    VerifyPurchaseRequest:
+      type: object
+      required: [store, purchaseToken]
+      properties:
+        store: { $ref: '#/components/schemas/Store' }
+        purchaseToken: { type: string, minLength: 1, maxLength: 15000 }
+    SubscriptionStatus:
+      type: object
+      required: [status]
+      properties:
+        status: { $ref: '#/components/schemas/Subscription' }
+        store: { $ref: '#/components/schemas/Store' }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
+    Export:
+      type: object
+      required: [downloadPath, fileName]
+      properties:
+        downloadPath: { type: string, description: A path on this server. It needs the bearer token. }
+        fileName: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
+    RestoreResult:
+      type: object
+      required: [restoredCount, unchangedCount, skippedContactCount]
+      properties:
+        restoredCount: { type: integer }
+        unchangedCount: { type: integer }
+        skippedContactCount:
+          type: integer
+          description: Contacts whose address another contact has, or that exceed the contact limit.
+
+    # Socket.IO payloads
+    CompanionMessageEvent:
+      type: object
+      required: [id, text]
+      properties:
+        id: { type: string, pattern: '^[A-Za-z0-9:_-]{1,120}$' }
+        text: { type: string, maxLength: 2000, pattern: '\S' }
+    CompanionAcknowledgement:
+      type: object
+      required: [ok]
+      properties:
+        ok: { type: boolean }
+        error: { $ref: '#/components/schemas/ErrorDetail' }
+        retryAfterSeconds: { type: integer }
+    CompanionReplyEvent:
+      type: object
+      required: [messageId, outcome]
+      properties:
+        messageId: { type: string }
+        outcome: { $ref: '#/components/schemas/CompanionOutcome' }
+        record: { $ref: '#/components/schemas/Record' }
+    InviteUpdateEvent:
+      type: object
+      description: The member gets `contactId`; the contact gets `inviteId`.
+      properties:
+        contactId: { type: string }
+        inviteId: { type: string }
 
     # Values
+    Store: { type: string, enum: [apple, google] }
+    Platform: { type: string, enum: [ios, android] }
+    Channel: { type: string, enum: [email, sms, push] }
+    DeliveryResult: { type: string, enum: [sent, queued, refused] }
+    RefusalReason: { type: string, enum: [not_accepted, quiet_hours, channel_unavailable, delivery_failed] }
+    InviteDelivery: { type: string, enum: [sending, queued, sent, refused, failed] }
+    InviteAction: { type: string, enum: [accept, decline, stop] }
+    SupportAnswer: { type: string, enum: [here, later, unavailable] }
+    CompanionOutcome: { type: string, enum: [replied, support, unavailable] }
     RecordType:
       type: string
       enum:
@@ -520,6 +968,14 @@ components:
           readOnly: true
         invitedAt: { type: string, format: date-time, x-go-type: string, nullable: true, readOnly: true }
         lastReminderAt:
+          { type: string, format: date-time, x-go-type: string, nullable: true, readOnly: true }
+        reminderCount: { type: integer, minimum: 0, maximum: 2, readOnly: true }
+        inviteDelivery:
+          description: What happened to the latest invite message. Null when none was attempted.
+          allOf: [$ref: '#/components/schemas/InviteDelivery']
+          nullable: true
+          readOnly: true
+        inviteQueuedUntil:
           { type: string, format: date-time, x-go-type: string, nullable: true, readOnly: true }
         contactUserId: { type: string, nullable: true, readOnly: true }
         contactQuietHours:
