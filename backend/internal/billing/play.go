@@ -18,8 +18,8 @@ const (
 	maxPlayTokenLength = 4096
 )
 
-// playTokenPattern excludes a leading dot, so that a token cannot be the path segment "..".
-var playTokenPattern = regexp.MustCompile(`^[^.\s]\S*$`)
+// playTokenPattern admits one literal path segment, so that no two tokens can resolve to the same purchase.
+var playTokenPattern = regexp.MustCompile(`^[\w-][\w.=-]*$`)
 
 // errPurchaseGone marks status 410, which Play returns from 60 days after expiry.
 var errPurchaseGone = fmt.Errorf("%w: Play no longer stores it", ErrInvalidPurchase)
@@ -95,7 +95,7 @@ func (v *PlayVerifier) fetchSubscription(ctx context.Context, purchaseToken stri
 		return nil, fmt.Errorf("%w: Play: %w", ErrStoreUnavailable, err)
 	}
 	response, err := apiclient.Send(ctx, http.DefaultTransport, apiclient.Request{
-		Method: http.MethodGet, URL: v.tokensURL + url.PathEscape(purchaseToken), Header: apiclient.NewBearerHeader(accessToken),
+		Method: http.MethodGet, URL: v.tokensURL + purchaseToken, Header: apiclient.NewBearerHeader(accessToken),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("%w: Play: %w", ErrStoreUnavailable, err)
