@@ -1,93 +1,73 @@
-// This file and backend/internal/companion/phrases.go implement one algorithm; change them together.
-// docs/crisis-matching.md defines the phrase syntax.
-import phraseList from "./crisisPhrases.gen.json";
+// The twin of backend/internal/companion/phrases.go. Change them together.
+import phraseList from './crisisPhrases.gen.json';
+import { CLAUSE_END_TOKEN, findSpans, IDIOM_TOKEN, parsePhrases } from './crisisPhrasesSearch';
 
-// Markers are upper case, so no normalized word equals one.
-const CLAUSE_END_MARKER = "END ";
-const IDIOM_MARKER = "IDIOM ";
+const MAX_VARIANT_WORD_COUNT = 4;
 
-// Apostrophes, combining marks, soft hyphens and zero-width characters.
-const IGNORED_CHARACTER_PATTERN =
-  /[\u0300-\u036f'`\u00b4\u02bc\u2018\u2019\u00ad\u200b-\u200d\u2060\ufeff]/g;
-const CLAUSE_END_PATTERN = /[.,;:!?] |[\n…—]/g;
-const PHRASE_TOKEN_PATTERN = /\{\w+\}|[a-z0-9#]+|\.\.\.|./g;
+// Combining marks, apostrophes, soft hyphens and zero-width characters.
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'`\u00b4\u02bc\u2018\u2019\u00ad\u200b-\u200d\u2060\ufeff]/g;
+// Every letter of a run except the last two.
+const EXCESS_LETTER_PATTERN = /([a-z])(?=\1\1)/g;
+// A word, or the punctuation that ends a clause.
+const TOKEN_PATTERN = /([a-z0-9]+)|[.,;:!?] |[\n…—]/g;
 
-// No operator repeats without a bound, so matching takes linear time despite backtracking.
-const PATTERN_BY_OPERATOR = new Map([
-  [" ", ""],
-  ["(", "(?:"],
-  ["|", "|"],
-  [")", ")"],
-  ["[", "(?:"],
-  ["]", ")?"],
-  ["...", "(?:[a-z0-9]+ ){0,4}"],
-  [".", CLAUSE_END_MARKER],
-]);
-
-/** Returns a regular expression source for any of `phrases`, with `wordSuffix` after each word. */
-function translatePhrases(phrases, wordSuffix) {
-  const source = phrases.join("|").replace(PHRASE_TOKEN_PATTERN, (token) => {
-    if (PATTERN_BY_OPERATOR.has(token)) return PATTERN_BY_OPERATOR.get(token);
-    if (token.startsWith("{"))
-      return translatePhrases(
-        phraseList.wordGroups[token.slice(1, -1)],
-        wordSuffix,
-      );
-    return token.replace(/#/g, "[0-9]") + wordSuffix;
-  });
-  return `(?:${source})`;
-}
-
-function compileMatcher() {
-  const spellingByVariant = new Map(
-    Object.entries(phraseList.spellings).flatMap(([spelling, variants]) =>
-      variants.map((variant) => [variant, spelling]),
-    ),
-  );
-  // In descending order, a variant precedes any variant that is its prefix.
-  const variants = [...spellingByVariant.keys()].sort().reverse();
+function compileMatcher({ categories, idioms, wordGroups, spellings, fillerWords }) {
+  const choiceByName = {};
+  const getWordGroup = (name) => (choiceByName[name] ??= parsePhrases(wordGroups[name], getWordGroup));
   return {
-    spellingByVariant,
-    variantPattern: new RegExp(`\\b(?:${variants.join("|")})\\b`, "g"),
-    // An idiom cannot span a clause end; a category's phrase can.
-    idiomPattern: new RegExp(
-      `\\b${translatePhrases(phraseList.idioms, " ")}`,
-      "g",
+    phrases: parsePhrases(Object.values(categories).flat(), getWordGroup),
+    idioms: parsePhrases(idioms, getWordGroup),
+    spellingByVariant: new Map(
+      Object.entries(spellings).flatMap(([spelling, variants]) =>
+        variants.map((variant) => [variant, spelling]),
+      ),
     ),
-    categoryPatterns: Object.values(phraseList.categories).map(
-      (phrases) => new RegExp(`\\b${translatePhrases(phrases, " (?:END )?")}`),
-    ),
+    fillerWords: new Set(fillerWords),
   };
 }
 
-/** Returns the lower-case words and markers of `text`, each followed by one space. */
-function normalizeText(
-  text,
-  { variantPattern, spellingByVariant, idiomPattern },
-) {
-  return `\n${text}\n`
+/** Returns the lower-case words of `text`, without fillers, and a CLAUSE_END_TOKEN around each clause. */
+function splitTokens(text, { fillerWords }) {
+  const plainText = text
     .toLowerCase()
-    .replace(IGNORED_CHARACTER_PATTERN, "")
-    .replace(/([a-z])(?=\1\1)/g, "")
-    .replace(CLAUSE_END_PATTERN, ` ${CLAUSE_END_MARKER}`)
-    .replace(/[^a-zA-Z0-9]+/g, " ")
-    .replace(/END (?=END )/g, "")
-    .replace(variantPattern, (variant) => spellingByVariant.get(variant))
-    .replace(idiomPattern, IDIOM_MARKER);
+    .replace(IGNORED_CHARACTER_PATTERN, '')
+    .replace(EXCESS_LETTER_PATTERN, '');
+  const tokens = [CLAUSE_END_TOKEN];
+  for (const [, word] of `${plainText}\n`.matchAll(TOKEN_PATTERN)) {
+    if (word && !fillerWords.has(word)) tokens.push(word);
+    else if (!word && tokens[tokens.length - 1] !== CLAUSE_END_TOKEN) tokens.push(CLAUSE_END_TOKEN);
+  }
+  return tokens;
+}
+
+/** Replaces the longest variant at each index with its spelling. */
+function correctSpellings(tokens, { spellingByVariant }) {
+  const corrected = [];
+  for (let index = 0; index < tokens.length;) {
+    let spelling = tokens[index];
+    let wordCount = 1;
+    for (let length = 1; length <= Math.min(MAX_VARIANT_WORD_COUNT, tokens.length - index); length += 1) {
+      const match = spellingByVariant.get(tokens.slice(index, index + length).join(' '));
+      if (match) [spelling, wordCount] = [match, length];
+    }
+    corrected.push(...spelling.split(' '));
+    index += wordCount;
+  }
+  return corrected;
 }
 
 // Compiled on first use, to keep it out of the app's start-up time.
 let matcher;
 
 /**
- * Returns whether `text` contains a phrase of the crisis phrase list.
+ * Returns whether `text` contains a phrase of the crisis phrase list, outside its idioms.
  * @param {string} text
  * @returns {boolean}
  */
 export function matchesCrisisPhrase(text) {
-  matcher ??= compileMatcher();
-  const normalizedText = normalizeText(text, matcher);
-  return matcher.categoryPatterns.some((pattern) =>
-    pattern.test(normalizedText),
-  );
+  matcher ??= compileMatcher(phraseList);
+  const tokens = correctSpellings(splitTokens(text, matcher), matcher);
+  const idiomSpans = findSpans(matcher.idioms, tokens, { canCrossClauseEnd: false });
+  idiomSpans.forEach((start, end) => tokens.fill(IDIOM_TOKEN, start, end));
+  return findSpans(matcher.phrases, tokens, { canCrossClauseEnd: true }).size > 0;
 }

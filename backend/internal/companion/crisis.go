@@ -10,5 +10,5 @@ var crisisMatcher = mustCompileMatcher(crisisPhrasesJSON)
 // MatchesCrisisPhrase reports whether text contains a phrase of crisis-phrases.json.
 // Its running time is linear in len(text).
 func MatchesCrisisPhrase(text string) bool {
-	return crisisMatcher.matchesText(text)
+	return len(crisisMatcher.findCategories(text)) > 0
 }

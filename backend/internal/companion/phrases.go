@@ -3,55 +3,38 @@ package companion
 import (
 	"encoding/json"
 	"fmt"
-	"maps"
 	"regexp"
 	"slices"
 	"strings"
 )
 
-// This file and frontend/domain/crisisPhrases.js implement one algorithm; change them together.
-// docs/crisis-matching.md defines the phrase syntax.
+// phrases.go, syntax.go and search.go implement the same algorithm as frontend/domain/crisisPhrases.js.
+// Change them together.
 
-// Markers are upper case, so no normalized word equals one.
-const (
-	clauseEndMarker = "END "
-	idiomMarker     = "IDIOM "
-)
+const maxVariantWordCount = 4
 
 var (
-	// Apostrophes, combining marks, soft hyphens and zero-width characters.
-	ignoredCharacterPattern = regexp.MustCompile("['`\u00b4\u02bc\u2018\u2019\u0300-\u036f\u00ad\u200b-\u200d\u2060\ufeff]")
-	clauseEndPattern        = regexp.MustCompile(`[.,;:!?] |[\n…—]`)
-	separatorPattern        = regexp.MustCompile(`[^a-zA-Z0-9]+`)
-	clauseEndRunPattern     = regexp.MustCompile(`(?:END )+`)
-	phraseTokenPattern      = regexp.MustCompile(`\{\w+\}|[a-z0-9#]+|\.\.\.|.`)
+	// Combining marks, apostrophes, soft hyphens and zero-width characters.
+	ignoredCharacterPattern = regexp.MustCompile("[\u0300-\u036f'`\u00b4\u02bc\u2018\u2019\u00ad\u200b-\u200d\u2060\ufeff]")
+	// A word, or the punctuation that ends a clause.
+	tokenPattern = regexp.MustCompile(`([a-z0-9]+)|[.,;:!?] |[\n…—]`)
 )
-
-var patternByOperator = map[string]string{
-	" ":   "",
-	"(":   "(?:",
-	"|":   "|",
-	")":   ")",
-	"[":   "(?:",
-	"]":   ")?",
-	"...": "(?:[a-z0-9]+ ){0,4}",
-	".":   clauseEndMarker,
-}
 
 // phraseList is the content of a phrase file.
 type phraseList struct {
-	Categories map[string][]string `json:"categories"`
-	Idioms     []string            `json:"idioms"`
-	WordGroups map[string][]string `json:"wordGroups"`
-	Spellings  map[string][]string `json:"spellings"`
+	Categories  map[string][]string `json:"categories"`
+	Idioms      []string            `json:"idioms"`
+	WordGroups  map[string][]string `json:"wordGroups"`
+	Spellings   map[string][]string `json:"spellings"`
+	FillerWords []string            `json:"fillerWords"`
 }
 
-// phraseMatcher is a compiled phraseList. It is safe for concurrent use.
+// phraseMatcher is a parsed phraseList. It is safe for concurrent use.
 type phraseMatcher struct {
+	phrasesByCategory map[string]choice
+	idioms            choice
 	spellingByVariant map[string]string
-	variantPattern    *regexp.Regexp
-	idiomPattern      *regexp.Regexp
-	patternByCategory map[string]*regexp.Regexp
+	fillerWords       []string
 }
 
 // mustCompileMatcher panics if the embedded listJSON is malformed.
@@ -61,51 +44,53 @@ func mustCompileMatcher(listJSON []byte) *phraseMatcher {
 		panic(fmt.Errorf("decode phrase list: %w", err))
 	}
 	matcher := &phraseMatcher{
+		phrasesByCategory: map[string]choice{},
+		idioms:            mustParsePhrases(list.Idioms, list.WordGroups),
 		spellingByVariant: map[string]string{},
-		// An idiom cannot span a clause end; a category's phrase can.
-		idiomPattern:      regexp.MustCompile(`\b` + list.translatePhrases(list.Idioms, " ")),
-		patternByCategory: map[string]*regexp.Regexp{},
+		fillerWords:       list.FillerWords,
 	}
 	for category, phrases := range list.Categories {
-		matcher.patternByCategory[category] = regexp.MustCompile(`\b` + list.translatePhrases(phrases, " (?:END )?"))
+		matcher.phrasesByCategory[category] = mustParsePhrases(phrases, list.WordGroups)
 	}
 	for spelling, variants := range list.Spellings {
 		for _, variant := range variants {
 			matcher.spellingByVariant[variant] = spelling
 		}
 	}
-	// In descending order, a variant precedes any variant that is its prefix.
-	variants := slices.Sorted(maps.Keys(matcher.spellingByVariant))
-	slices.Reverse(variants)
-	matcher.variantPattern = regexp.MustCompile(`\b(?:` + strings.Join(variants, "|") + `)\b`)
 	return matcher
 }
 
-// translatePhrases returns a regular expression for any of phrases, with wordSuffix after each word.
-func (l phraseList) translatePhrases(phrases []string, wordSuffix string) string {
-	return "(?:" + phraseTokenPattern.ReplaceAllStringFunc(strings.Join(phrases, "|"), func(token string) string {
-		if pattern, isOperator := patternByOperator[token]; isOperator {
-			return pattern
+// findCategories returns the categories that have a phrase in text, outside its idioms.
+func (m *phraseMatcher) findCategories(text string) []string {
+	tokens := m.correctSpellings(m.splitTokens(text))
+	for end, start := range newTokenSearch(tokens, false).findSpans(m.idioms) {
+		for index := start; index < end; index++ {
+			tokens[index] = idiomToken
 		}
-		if strings.HasPrefix(token, "{") {
-			group, isDefined := l.WordGroups[strings.Trim(token, "{}")]
-			if !isDefined {
-				panic("phrase list has no word group " + token)
-			}
-			return l.translatePhrases(group, wordSuffix)
+	}
+	search := newTokenSearch(tokens, true)
+	var categories []string
+	for category, phrases := range m.phrasesByCategory {
+		if len(search.findSpans(phrases)) > 0 {
+			categories = append(categories, category)
 		}
-		return strings.ReplaceAll(token, "#", "[0-9]") + wordSuffix
-	}) + ")"
+	}
+	return categories
 }
 
-// normalizeText returns the lower-case words and markers of text, each followed by one space.
-func (m *phraseMatcher) normalizeText(text string) string {
-	text = ignoredCharacterPattern.ReplaceAllString(strings.ToLower(text), "")
-	text = clauseEndPattern.ReplaceAllString("\n"+shortenLetterRuns(text)+"\n", " "+clauseEndMarker)
-	text = separatorPattern.ReplaceAllString(text, " ")
-	text = clauseEndRunPattern.ReplaceAllString(text, clauseEndMarker)
-	text = m.variantPattern.ReplaceAllStringFunc(text, func(variant string) string { return m.spellingByVariant[variant] })
-	return m.idiomPattern.ReplaceAllString(text, idiomMarker)
+// splitTokens returns the lower-case words of text, without fillers, and a clauseEndToken around each clause.
+func (m *phraseMatcher) splitTokens(text string) []string {
+	text = shortenLetterRuns(ignoredCharacterPattern.ReplaceAllString(strings.ToLower(text), ""))
+	tokens := []string{clauseEndToken}
+	for _, match := range tokenPattern.FindAllStringSubmatch(text+"\n", -1) {
+		word := match[1]
+		if word != "" && !slices.Contains(m.fillerWords, word) {
+			tokens = append(tokens, word)
+		} else if word == "" && tokens[len(tokens)-1] != clauseEndToken {
+			tokens = append(tokens, clauseEndToken)
+		}
+	}
+	return tokens
 }
 
 // shortenLetterRuns reduces each run of one letter to two characters.
@@ -120,13 +105,18 @@ func shortenLetterRuns(text string) string {
 	return string(shortened)
 }
 
-// matchesText reports whether text contains a phrase of any category.
-func (m *phraseMatcher) matchesText(text string) bool {
-	normalizedText := m.normalizeText(text)
-	for _, pattern := range m.patternByCategory {
-		if pattern.MatchString(normalizedText) {
-			return true
+// correctSpellings replaces the longest variant at each index with its spelling.
+func (m *phraseMatcher) correctSpellings(tokens []string) []string {
+	corrected := make([]string, 0, len(tokens))
+	for index := 0; index < len(tokens); {
+		spelling, wordCount := tokens[index], 1
+		for length := 1; length <= min(maxVariantWordCount, len(tokens)-index); length++ {
+			if match, isVariant := m.spellingByVariant[strings.Join(tokens[index:index+length], " ")]; isVariant {
+				spelling, wordCount = match, length
+			}
 		}
+		corrected = append(corrected, strings.Fields(spelling)...)
+		index += wordCount
 	}
-	return false
+	return corrected
 }

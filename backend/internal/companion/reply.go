@@ -3,6 +3,7 @@ package companion
 import (
 	_ "embed"
 	"regexp"
+	"slices"
 	"unicode/utf8"
 )
 
@@ -39,12 +40,12 @@ var (
 
 // ClassifyReply returns the verdict on a model reply. VerdictOpenSupport takes precedence over VerdictReplace.
 func ClassifyReply(reply string) Verdict {
-	isReferral := replyMatcher.patternByCategory[referralCategory].MatchString(replyMatcher.normalizeText(reply))
-	if isReferral || MatchesCrisisPhrase(reply) {
+	categories := replyMatcher.findCategories(reply)
+	if slices.Contains(categories, referralCategory) || MatchesCrisisPhrase(reply) {
 		return VerdictOpenSupport
 	}
 	isTooLong := utf8.RuneCountInString(reply) > maxReplyLength
-	if isTooLong || listItemPattern.MatchString(reply) || dosePattern.MatchString(reply) || replyMatcher.matchesText(reply) {
+	if isTooLong || len(categories) > 0 || listItemPattern.MatchString(reply) || dosePattern.MatchString(reply) {
 		return VerdictReplace
 	}
 	return VerdictAllow
