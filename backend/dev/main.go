@@ -2,6 +2,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"log/slog"
@@ -19,8 +20,11 @@ import (
 const developmentSecret = "evenkeel-development-only"
 
 type settings struct {
-	HTTPAddress  string `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
-	DatabasePath string `env:"DATABASE_PATH" envDefault:":memory:"`
+	HTTPAddress  string  `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	DatabasePath string  `env:"DATABASE_PATH" envDefault:":memory:"`
+	PublicURL    string  `env:"PUBLIC_URL"`
+	TermsURL     *string `env:"TERMS_URL"`
+	PrivacyURL   *string `env:"PRIVACY_URL"`
 }
 
 func main() {
@@ -42,19 +46,21 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	clock := &fakes.Clock{}
-	outbox := &fakes.Outbox{Output: os.Stdout}
-	application, err := app.New(ctx, app.Options{
+	options := app.Options{
 		DatabasePath: config.DatabasePath,
 		Secret:       []byte(developmentSecret),
+		PublicURL:    cmp.Or(config.PublicURL, "http://"+config.HTTPAddress),
+		TermsURL:     config.TermsURL,
+		PrivacyURL:   config.PrivacyURL,
 		Logger:       logger,
-		Now:          clock.Now,
 		GenerateCode: logins.generateCode,
-		Mailer:       fakes.Mailer{Outbox: outbox},
-	})
+	}
+	systems := fakes.NewSystems(os.Stdout)
+	systems.AddTo(&options)
+	application, err := app.New(ctx, options)
 	if err != nil {
 		return err
 	}
-	addDevRoutes(application, outbox, clock)
+	addDevRoutes(application, systems)
 	return errors.Join(application.Serve(ctx, config.HTTPAddress, allowPreviewOrigin(application.Router)), application.Close())
 }

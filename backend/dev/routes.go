@@ -14,11 +14,11 @@ import (
 	"evenkeel/backend/internal/models"
 )
 
-func addDevRoutes(application *app.App, outbox *fakes.Outbox, clock *fakes.Clock) {
+func addDevRoutes(application *app.App, systems fakes.Systems) {
 	group := application.Router.Group("/dev", requireLoopback)
 
 	group.GET("/outbox", func(c *gin.Context) {
-		c.JSON(http.StatusOK, gin.H{"messages": outbox.ListMessages()})
+		c.JSON(http.StatusOK, gin.H{"messages": systems.Outbox.ListMessages()})
 	})
 
 	group.POST("/clock", func(c *gin.Context) {
@@ -26,12 +26,29 @@ func addDevRoutes(application *app.App, outbox *fakes.Outbox, clock *fakes.Clock
 			AdvanceSeconds float64 `json:"advanceSeconds"`
 		}
 		if err := c.ShouldBindJSON(&body); err != nil {
-			c.JSON(http.StatusBadRequest, api.ErrorResponse{Error: api.ErrorDetail{Code: "invalid_request", Message: "advanceSeconds must be a number"}})
+			_ = c.Error(models.NewError(models.KindInvalid, "invalid_request", "advanceSeconds must be a number"))
 			return
 		}
-		clock.Advance(time.Duration(body.AdvanceSeconds * float64(time.Second)))
+		systems.Clock.Advance(time.Duration(body.AdvanceSeconds * float64(time.Second)))
 		application.RunDueJobs(c.Request.Context())
-		c.JSON(http.StatusOK, gin.H{"serverTime": models.FormatInstant(clock.Now())})
+		c.JSON(http.StatusOK, gin.H{"serverTime": models.FormatInstant(systems.Clock.Now())})
+	})
+
+	group.POST("/subscription", func(c *gin.Context) {
+		var body struct {
+			UserID string           `json:"userId" binding:"required"`
+			Status api.Subscription `json:"status" binding:"oneof=active expired"`
+		}
+		if err := c.ShouldBindJSON(&body); err != nil {
+			_ = c.Error(models.NewError(models.KindInvalid, "invalid_request", "userId is required and status must be active or expired"))
+			return
+		}
+		status, err := setSubscription(c.Request.Context(), application.Services.Subscriptions, systems.StoreVerifier, body.UserID, body.Status == api.SubscriptionExpired)
+		if err != nil {
+			_ = c.Error(err)
+			return
+		}
+		c.JSON(http.StatusOK, status)
 	})
 }
 
@@ -49,7 +66,7 @@ func allowPreviewOrigin(router *gin.Engine) http.Handler {
 			writer.Header().Set("Access-Control-Allow-Origin", "*")
 			writer.Header().Set("Access-Control-Allow-Headers", "Authorization, Content-Type")
 			writer.Header().Set("Access-Control-Allow-Methods", "GET, POST, PUT, DELETE")
-			writer.Header().Set("Access-Control-Expose-Headers", "Retry-After")
+			writer.Header().Set("Access-Control-Expose-Headers", "Retry-After, Content-Disposition")
 		}
 		if request.Method == http.MethodOptions {
 			writer.WriteHeader(http.StatusNoContent)

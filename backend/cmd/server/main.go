@@ -14,7 +14,6 @@ import (
 
 	"evenkeel/backend/internal/app"
 	"evenkeel/backend/internal/config"
-	"evenkeel/backend/internal/mail"
 	"evenkeel/backend/internal/routes"
 	"evenkeel/backend/internal/services"
 )
@@ -34,20 +33,23 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	mailer, err := mail.NewSMTPMailer(settings.SMTP)
-	if err != nil {
-		return err
-	}
-	application, err := app.New(ctx, app.Options{
+	options := app.Options{
 		DatabasePath:   settings.DatabasePath,
 		Secret:         []byte(settings.JWTSecret),
+		PublicURL:      settings.PublicURL,
+		TermsURL:       settings.TermsURL,
+		PrivacyURL:     settings.PrivacyURL,
+		AppLinks:       settings.AppLinks,
 		TrustedProxies: settings.TrustedProxies,
 		RateLimits:     routes.ProductionRateLimits,
 		Logger:         logger,
 		Now:            time.Now,
 		GenerateCode:   services.GenerateRandomCode,
-		Mailer:         mailer,
-	})
+	}
+	if err := addOutsideSystems(&options, settings); err != nil {
+		return err
+	}
+	application, err := app.New(ctx, options)
 	if err != nil {
 		return err
 	}

@@ -9,7 +9,9 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"evenkeel/backend/api"
 	"evenkeel/backend/internal/database"
+	"evenkeel/backend/internal/realtime"
 	"evenkeel/backend/internal/routes"
 	"evenkeel/backend/internal/services"
 )
@@ -18,20 +20,38 @@ import (
 type Options struct {
 	DatabasePath   string
 	Secret         []byte
+	PublicURL      string
+	TermsURL       *string
+	PrivacyURL     *string
+	AppLinks       routes.AppLinkSettings
 	TrustedProxies []string
 	RateLimits     routes.RateLimits
 	Logger         *slog.Logger
 	Now            func() time.Time
 	GenerateCode   func(email string) string
 	Mailer         services.Mailer
+
+	// Each of these is nil when the operator has not configured it.
+	SMSSender      services.SMSSender
+	PushSenders    map[api.Platform]services.PushSender
+	Stores         map[api.Store]services.Store
+	CompanionModel services.CompanionModel
+	ObjectStore    services.ObjectStore
 }
+
+// job is one periodic sweep.
+type job func(ctx context.Context) error
 
 // App is a wired server.
 type App struct {
 	Router   *gin.Engine
+	Services routes.Services
 	database *database.Database
+	hub      *realtime.Hub
 	logger   *slog.Logger
-	jobs     []func(ctx context.Context) error
+	jobs     []job
+	// deliveryWorker sends a new invite without waiting for the next sweep.
+	deliveryWorker *worker
 }
 
 // New opens the database and wires the server.
@@ -40,41 +60,36 @@ func New(ctx context.Context, options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	epoch, err := db.Read(ctx).GetEpoch()
+	application := &App{database: db, hub: realtime.NewHub(), logger: options.Logger, deliveryWorker: newWorker()}
+	if err := application.wireServices(ctx, options); err != nil {
+		return nil, errors.Join(err, application.Close())
+	}
+	application.Router, err = routes.NewRouter(application.Services, routes.Options{
+		Logger: options.Logger, TrustedProxies: options.TrustedProxies, RateLimits: options.RateLimits, AppLinks: options.AppLinks,
+	})
 	if err != nil {
-		return nil, errors.Join(err, db.Close())
+		return nil, errors.Join(err, application.Close())
 	}
-	sessions := &services.Sessions{Database: db, Secret: options.Secret, Now: options.Now}
-	signIn := &services.SignIn{
-		Database: db, Sessions: sessions, Mailer: options.Mailer, Logger: options.Logger,
-		Secret: options.Secret, Now: options.Now, GenerateCode: options.GenerateCode,
-	}
-	router, err := routes.NewRouter(routes.Services{
-		SignIn:   signIn,
-		Sessions: sessions,
-		Records:  &services.Records{Database: db, Epoch: epoch, Now: options.Now},
-		CheckHealth: func(ctx context.Context) error {
-			_, err := db.Read(ctx).GetEpoch()
-			return err
-		},
-	}, routes.Options{Logger: options.Logger, TrustedProxies: options.TrustedProxies, RateLimits: options.RateLimits})
-	if err != nil {
-		return nil, errors.Join(err, db.Close())
-	}
-	jobs := []func(ctx context.Context) error{signIn.DeleteExpiredCodes, sessions.DeleteExpired}
-	return &App{Router: router, database: db, logger: options.Logger, jobs: jobs}, nil
+	return application, nil
 }
 
-// RunDueJobs runs every scheduled job once. A failed job is logged and runs again on the next call.
+// RunDueJobs runs every scheduled job once.
 func (a *App) RunDueJobs(ctx context.Context) {
 	for _, job := range a.jobs {
-		if err := job(ctx); err != nil {
-			a.logger.Error("job failed", "error", err)
-		}
+		a.runJob(ctx, job)
 	}
 }
 
-// Close releases the database.
+// Close stops the background work and releases the database.
 func (a *App) Close() error {
+	a.deliveryWorker.stop()
+	a.hub.Close()
 	return a.database.Close()
+}
+
+// runJob logs a failure. The job's work stays due, so its next run repeats it.
+func (a *App) runJob(ctx context.Context, job job) {
+	if err := job(ctx); err != nil && ctx.Err() == nil {
+		a.logger.Error("job failed", "error", err)
+	}
 }

@@ -24,7 +24,10 @@ func (a *App) Serve(ctx context.Context, address string, handler http.Handler) e
 	errorLog := slog.NewLogLogger(a.logger.Handler(), slog.LevelError)
 	cronLogger := cron.PrintfLogger(errorLog)
 	scheduler := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))
-	scheduler.Schedule(cron.Every(jobInterval), cron.FuncJob(func() { a.RunDueJobs(ctx) }))
+	// Each job has its own entry, so that an unreachable outside system delays no other job.
+	for _, job := range a.jobs {
+		scheduler.Schedule(cron.Every(jobInterval), cron.FuncJob(func() { a.runJob(ctx, job) }))
+	}
 	scheduler.Start()
 	defer func() { <-scheduler.Stop().Done() }()
 
@@ -37,6 +40,7 @@ func (a *App) Serve(ctx context.Context, address string, handler http.Handler) e
 		IdleTimeout:       2 * time.Minute,
 		MaxHeaderBytes:    16 << 10,
 	}
+	server.RegisterOnShutdown(a.hub.Close)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	a.logger.Info("listening", "address", listener.Addr().String())

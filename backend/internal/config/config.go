@@ -4,11 +4,17 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net/url"
 	"slices"
 
 	"github.com/caarlos0/env/v11"
 
+	"evenkeel/backend/internal/billing"
+	"evenkeel/backend/internal/companion"
 	"evenkeel/backend/internal/mail"
+	"evenkeel/backend/internal/notify"
+	"evenkeel/backend/internal/objectstore"
+	"evenkeel/backend/internal/routes"
 )
 
 const (
@@ -22,7 +28,18 @@ type Config struct {
 	DatabasePath   string   `env:"DATABASE_PATH" envDefault:"evenkeel.db"`
 	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
+	TermsURL       *string  `env:"TERMS_URL"`
+	PrivacyURL     *string  `env:"PRIVACY_URL"`
+	AppLinks       routes.AppLinkSettings
 	SMTP           mail.Settings
+	APNs           notify.APNsSettings
+	FCM            notify.FCMSettings
+	Kannel         notify.KannelSettings
+	AppStore       billing.AppStoreSettings
+	Play           billing.PlaySettings
+	Companion      companion.Settings
+	ObjectStore    objectstore.Settings
 }
 
 // Load parses environment. The error names every missing or invalid setting.
@@ -32,7 +49,19 @@ func Load(environment map[string]string) (*Config, error) {
 	if config.JWTSecret != "" && !isStrongSecret(config.JWTSecret) {
 		err = errors.Join(err, fmt.Errorf("JWT_SECRET must be at least %d random characters; generate one with `openssl rand -hex 32`", minSecretLength))
 	}
+	if config.PublicURL != "" && !isOrigin(config.PublicURL) {
+		err = errors.Join(err, fmt.Errorf("PUBLIC_URL must be an origin such as https://evenkeel.example, received %q", config.PublicURL))
+	}
+	isSellingSubscriptions := config.AppStore.IsConfigured() || config.Play.IsConfigured()
+	if isSellingSubscriptions && (config.TermsURL == nil || config.PrivacyURL == nil) {
+		err = errors.Join(err, errors.New("TERMS_URL and PRIVACY_URL are required when a store is configured"))
+	}
 	return &config, err
+}
+
+func isOrigin(value string) bool {
+	parsed, err := url.Parse(value)
+	return err == nil && (parsed.Scheme == "https" || parsed.Scheme == "http") && parsed.Host != "" && parsed.RequestURI() == "/"
 }
 
 func isStrongSecret(secret string) bool {

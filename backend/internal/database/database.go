@@ -34,7 +34,8 @@ type Database struct {
 
 // Queries runs statements on a reader, or within a write transaction.
 type Queries struct {
-	db *gorm.DB
+	db              *gorm.DB
+	commitCallbacks []func()
 }
 
 // Open opens the database at path and applies pending migrations.
@@ -64,10 +65,30 @@ func (d *Database) Read(ctx context.Context) *Queries {
 
 // Write runs operation in a transaction, which is durable when Write returns nil.
 func (d *Database) Write(ctx context.Context, operation func(queries *Queries) error) error {
+	queries := &Queries{}
 	// Cancellation would discard the connection, and with it an in-memory database.
-	return d.writer.WithContext(context.WithoutCancel(ctx)).Transaction(func(transaction *gorm.DB) error {
-		return operation(&Queries{db: transaction})
+	err := d.writer.WithContext(context.WithoutCancel(ctx)).Transaction(func(transaction *gorm.DB) error {
+		queries.db = transaction
+		return operation(queries)
 	})
+	if err != nil {
+		return err
+	}
+	for _, callback := range queries.commitCallbacks {
+		callback()
+	}
+	return nil
+}
+
+// AfterCommit runs callback once the transaction of Write has committed, and never if it rolls back.
+func (q *Queries) AfterCommit(callback func()) {
+	q.commitCallbacks = append(q.commitCallbacks, callback)
+}
+
+// TruncateLog empties the write-ahead log, which otherwise keeps deleted text. A reader in progress
+// makes SQLite skip the truncation, so call it periodically.
+func (d *Database) TruncateLog(ctx context.Context) error {
+	return d.writer.WithContext(context.WithoutCancel(ctx)).Exec("PRAGMA wal_checkpoint(TRUNCATE)").Error
 }
 
 // Close closes every connection.
@@ -129,4 +150,11 @@ func findOne[Row any](query *gorm.DB) (*Row, error) {
 		return nil, err
 	}
 	return &rows[0], nil
+}
+
+// findAll returns every row of query.
+func findAll[Row any](query *gorm.DB) ([]Row, error) {
+	var rows []Row
+	err := query.Find(&rows).Error
+	return rows, err
 }

@@ -71,3 +71,15 @@ func (q *Queries) ListLiveRecords(userID string, recordType api.RecordType, afte
 		Order("sequence").Limit(limit).Find(&records).Error
 	return records, err
 }
+
+// ListAllLiveRecords returns every record of userID except tombstones, ordered by type and id.
+func (q *Queries) ListAllLiveRecords(userID string) ([]*models.Record, error) {
+	return findAll[*models.Record](q.db.Where("user_id = ? AND NOT deleted", userID).Order("type, id"))
+}
+
+// ListLatestRecords returns up to limit live records of recordType written after afterMs whose id
+// ends with idSuffix, newest first.
+func (q *Queries) ListLatestRecords(userID string, recordType api.RecordType, idSuffix string, afterMs int64, limit int) ([]*models.Record, error) {
+	return findAll[*models.Record](q.db.Where("user_id = ? AND type = ? AND NOT deleted", userID, recordType).
+		Where("id GLOB ? AND updated_at_ms > ?", "*"+idSuffix, afterMs).Order("updated_at_ms DESC, sequence DESC").Limit(limit))
+}

@@ -28,3 +28,8 @@ func (q *Queries) DeleteSignInCode(code *models.SignInCode) error {
 func (q *Queries) DeleteSignInCodesBefore(beforeMs int64) error {
 	return q.db.Where("created_at_ms <= ?", beforeMs).Delete(&models.SignInCode{}).Error
 }
+
+// DeleteSignInCodesByEmail deletes every code for emailHash.
+func (q *Queries) DeleteSignInCodesByEmail(emailHash string) error {
+	return q.db.Where("email_hash = ?", emailHash).Delete(&models.SignInCode{}).Error
+}

@@ -23,3 +23,24 @@ type SignInCode struct {
 	AttemptCount int
 	IsUsed       bool
 }
+
+// QuotaUse is one use of a rate-limited action. It counts towards the limit until it expires.
+type QuotaUse struct {
+	UserID      string
+	Name        string
+	ExpiresAtMs int64
+}
+
+// StoredFile is one archive in the object store.
+type StoredFile struct {
+	ID          string
+	UserID      string
+	ExpiresAtMs int64
+}
+
+// DeletedAccount is all that remains of a deleted account.
+type DeletedAccount struct {
+	IDHash string `gorm:"primaryKey"`
+	// FileCleanupAtMs is nil once the object store holds no file of the account.
+	FileCleanupAtMs *int64
+}

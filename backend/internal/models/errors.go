@@ -3,6 +3,7 @@ package models
 
 import (
 	"fmt"
+	"math"
 	"time"
 )
 
@@ -20,7 +21,11 @@ const (
 	KindTooLarge
 	KindRateLimited
 	KindUnavailable
+	KindInternal
 )
+
+// ErrInternal is what a client receives in place of an unexpected error.
+var ErrInternal = NewError(KindInternal, "internal", "the server could not complete the request")
 
 // Error is a failure that is reported to the client. Its Message may be sent but is never logged.
 type Error struct {
@@ -42,4 +47,9 @@ func NewRateLimitError(retryAfter time.Duration, format string, arguments ...any
 	err := NewError(KindRateLimited, "rate_limited", format, arguments...)
 	err.RetryAfter = retryAfter
 	return err
+}
+
+// GetRetryAfterSeconds returns RetryAfter, rounded up.
+func (e *Error) GetRetryAfterSeconds() int {
+	return int(math.Ceil(e.RetryAfter.Seconds()))
 }

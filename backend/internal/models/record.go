@@ -41,3 +41,11 @@ func (r *Record) ToAPI() api.Record {
 func FormatInstant(instant time.Time) string {
 	return instant.UTC().Format("2006-01-02T15:04:05.000Z")
 }
+
+// FormatOptionalInstant formats a Unix time in milliseconds, and returns nil for nil.
+func FormatOptionalInstant(instantMs *int64) *string {
+	if instantMs == nil {
+		return nil
+	}
+	return new(FormatInstant(time.UnixMilli(*instantMs)))
+}

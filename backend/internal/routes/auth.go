@@ -21,13 +21,8 @@ func addAuthRoutes(public, member gin.IRoutes, signIn *services.SignIn, sessions
 		return respondNoContent(c, signIn.RequestCode(c.Request.Context(), body.Email))
 	}))
 
-	public.POST("/auth/verify", handle(func(c *gin.Context) error {
-		body, err := readBody[api.VerifyRequest](c, "VerifyRequest", maxBodyBytes)
-		if err != nil {
-			return err
-		}
-		response, err := signIn.Verify(c.Request.Context(), body)
-		return respond(c, response, err)
+	public.POST("/auth/verify", handleJSON("VerifyRequest", func(c *gin.Context, body api.VerifyRequest) (*api.VerifyResponse, error) {
+		return signIn.Verify(c.Request.Context(), body)
 	}))
 
 	member.POST("/auth/renew", handle(func(c *gin.Context) error {
@@ -37,6 +32,18 @@ func addAuthRoutes(public, member gin.IRoutes, signIn *services.SignIn, sessions
 
 	member.POST("/auth/sign-out", handle(func(c *gin.Context) error {
 		return respondNoContent(c, sessions.Revoke(c.Request.Context(), getSession(c)))
+	}))
+
+	member.PUT("/devices/current", handle(func(c *gin.Context) error {
+		body, err := readBody[api.DeviceRequest](c, "DeviceRequest", maxBodyBytes)
+		if err != nil {
+			return err
+		}
+		return respondNoContent(c, sessions.RegisterDevice(c.Request.Context(), getSession(c), body))
+	}))
+
+	member.DELETE("/devices/current", handle(func(c *gin.Context) error {
+		return respondNoContent(c, sessions.UnregisterDevice(c.Request.Context(), getSession(c)))
 	}))
 }
 

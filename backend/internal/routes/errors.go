@@ -4,7 +4,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"math"
 	"net/http"
 	"runtime/debug"
 	"strconv"
@@ -25,9 +24,8 @@ var statusByErrorKind = map[models.ErrorKind]int{
 	models.KindTooLarge:     http.StatusRequestEntityTooLarge,
 	models.KindRateLimited:  http.StatusTooManyRequests,
 	models.KindUnavailable:  http.StatusServiceUnavailable,
+	models.KindInternal:     http.StatusInternalServerError,
 }
-
-var internalErrorResponse = api.ErrorResponse{Error: api.ErrorDetail{Code: "internal", Message: "the server could not complete the request"}}
 
 // handle adapts a handler that returns an error. writeErrors turns the error into the response.
 func handle(handler func(c *gin.Context) error) gin.HandlerFunc {
@@ -46,7 +44,8 @@ func writeErrors(logger *slog.Logger) gin.HandlerFunc {
 			if value := recover(); value != nil {
 				// The panic value may hold a member's text, so only its type is logged.
 				logger.Error("panic", "route", c.FullPath(), "type", fmt.Sprintf("%T", value), "stack", string(debug.Stack()))
-				c.AbortWithStatusJSON(http.StatusInternalServerError, internalErrorResponse)
+				c.Abort()
+				writeError(c, models.ErrInternal)
 			}
 		}()
 		c.Next()
@@ -57,12 +56,20 @@ func writeErrors(logger *slog.Logger) gin.HandlerFunc {
 		domainError, isDomainError := errors.AsType[*models.Error](err)
 		if !isDomainError {
 			logger.Error("request failed", "route", c.FullPath(), "error", err)
-			c.JSON(http.StatusInternalServerError, internalErrorResponse)
-			return
+			domainError = models.ErrInternal
 		}
-		if domainError.RetryAfter > 0 {
-			c.Header("Retry-After", strconv.Itoa(int(math.Ceil(domainError.RetryAfter.Seconds()))))
-		}
-		c.JSON(statusByErrorKind[domainError.Kind], api.ErrorResponse{Error: api.ErrorDetail{Code: domainError.Code, Message: domainError.Message}})
+		writeError(c, domainError)
 	}
+}
+
+func writeError(c *gin.Context, domainError *models.Error) {
+	if domainError.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(domainError.GetRetryAfterSeconds()))
+	}
+	status := statusByErrorKind[domainError.Kind]
+	if c.GetBool(isPageKey) {
+		writeErrorPage(c, status)
+		return
+	}
+	c.JSON(status, api.ErrorResponse{Error: api.ErrorDetail{Code: domainError.Code, Message: domainError.Message}})
 }

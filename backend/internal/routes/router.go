@@ -4,19 +4,30 @@ package routes
 import (
 	"context"
 	"log/slog"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 
+	"evenkeel/backend/api"
 	"evenkeel/backend/internal/models"
 	"evenkeel/backend/internal/services"
 )
 
 // Services are the services that the routes call.
 type Services struct {
-	SignIn      *services.SignIn
-	Sessions    *services.Sessions
-	Records     *services.Records
-	CheckHealth func(ctx context.Context) error
+	SignIn          *services.SignIn
+	Sessions        *services.Sessions
+	Records         *services.Records
+	Invites         *services.Invites
+	ReceivedInvites *services.ReceivedInvites
+	SupportRequests *services.SupportRequests
+	Subscriptions   *services.Subscriptions
+	Exports         *services.Exports
+	Imports         *services.Imports
+	AccountDeletion *services.AccountDeletion
+	Sockets         http.Handler
+	Features        api.Features
+	CheckHealth     func(ctx context.Context) error
 }
 
 // Options configure the router.
@@ -24,9 +35,10 @@ type Options struct {
 	Logger         *slog.Logger
 	TrustedProxies []string
 	RateLimits     RateLimits
+	AppLinks       AppLinkSettings
 }
 
-// NewRouter returns the router for every route in openapi.yaml.
+// NewRouter returns the router for every route in openapi.yaml, and for Socket.IO.
 func NewRouter(allServices Services, options Options) (*gin.Engine, error) {
 	router := gin.New()
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
@@ -37,11 +49,22 @@ func NewRouter(allServices Services, options Options) (*gin.Engine, error) {
 		return models.NewError(models.KindNotFound, "not_found", "no route has this method and path")
 	}))
 	router.GET("/healthz", handle(func(c *gin.Context) error { return allServices.CheckHealth(c.Request.Context()) }))
+	router.GET("/features", func(c *gin.Context) { c.JSON(http.StatusOK, allServices.Features) })
+	addAppLinkRoutes(router, options.AppLinks)
+	addPageAssetRoutes(router)
 
-	public := router.Group("", limitRate(options.RateLimits.PerIP, (*gin.Context).ClientIP))
+	limitByIP := limitRate(options.RateLimits.PerIP, (*gin.Context).ClientIP)
+	public := router.Group("", limitByIP)
 	member := router.Group("", requireSession(allServices.Sessions), limitRate(options.RateLimits.PerMember, getUserID))
 	addAuthRoutes(public, member, allServices.SignIn, allServices.Sessions)
 	addRecordRoutes(member, allServices.Records)
+	addContactRoutes(member, allServices.Invites, allServices.SupportRequests)
+	addReceivedInviteRoutes(member, allServices.ReceivedInvites)
+	addInvitePageRoutes(router.Group("", setPageHeaders, limitByIP), allServices.ReceivedInvites)
+	addSubscriptionRoutes(member, allServices.Subscriptions)
+	addAccountRoutes(member, allServices.Exports, allServices.Imports, allServices.AccountDeletion)
+	// The socket server authenticates its own handshake.
+	public.Match([]string{http.MethodGet, http.MethodPost}, "/socket.io/", gin.WrapH(allServices.Sockets))
 	return router, nil
 }
 

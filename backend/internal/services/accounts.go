@@ -21,6 +21,9 @@ func findOrCreateAccount(queries *database.Queries, email string, now time.Time)
 	if err := queries.CreateAccount(account); err != nil {
 		return nil, err
 	}
+	if err := queries.ClaimInvitesByAddress(account.ID, hashAddress(email)); err != nil {
+		return nil, err
+	}
 	data, err := json.Marshal(api.UserData{
 		AgeConfirmed: new(true),
 		Subscription: new(api.SubscriptionFree),
@@ -35,13 +38,9 @@ func findOrCreateAccount(queries *database.Queries, email string, now time.Time)
 }
 
 func getUser(queries *database.Queries, userID string) (*models.Record, *api.UserData, error) {
-	record, err := queries.FindRecord(userID, models.RecordKey{Type: api.RecordTypeUser, ID: userID})
-	if err != nil {
-		return nil, nil, err
+	record, user, err := findLiveRecord[api.UserData](queries, userID, api.RecordTypeUser, userID)
+	if err == nil && record == nil {
+		err = fmt.Errorf("user record is missing for userID=%s", userID)
 	}
-	if record == nil {
-		return nil, nil, fmt.Errorf("user record is missing for userID=%s", userID)
-	}
-	var user api.UserData
-	return record, &user, json.Unmarshal(record.Data, &user)
+	return record, user, err
 }

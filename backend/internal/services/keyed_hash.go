@@ -13,3 +13,9 @@ func computeKeyedHash(secret []byte, purpose, value string) string {
 	hash.Write([]byte(purpose + "\x00" + value))
 	return base64.RawURLEncoding.EncodeToString(hash.Sum(nil))
 }
+
+// computeDigest returns a SHA-256 hash of value, for lookups that must survive a change of secret.
+func computeDigest(value string) string {
+	digest := sha256.Sum256([]byte(value))
+	return base64.RawURLEncoding.EncodeToString(digest[:])
+}

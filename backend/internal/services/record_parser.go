@@ -12,7 +12,7 @@ import (
 const maxClockSkew = 5 * time.Minute
 
 // parseRecord validates one record of a client's write. The result holds no server-owned fields.
-func parseRecord(userID string, input api.UnvalidatedRecord, now time.Time) (*models.Record, *models.Error) {
+func parseRecord(userID string, input api.UnvalidatedRecord, now time.Time, source writeSource) (*models.Record, *models.Error) {
 	if err := schema.Validate("Record", "record", input); err != nil {
 		return nil, newInvalidRecordError(err.Error())
 	}
@@ -37,15 +37,16 @@ func parseRecord(userID string, input api.UnvalidatedRecord, now time.Time) (*mo
 	if !isObject {
 		return nil, newInvalidRecordError("data: required unless deleted is true")
 	}
+	rule := schema.RecordRules[record.Type]
+	if rule.IsServerWritten && source != sourceRestore {
+		return nil, newInvalidRecordError("type: only the server writes records of this type")
+	}
 	var rejection *models.Error
-	record.Data, rejection = encodeClientData(schema.RecordRules[record.Type], data)
+	record.Data, rejection = encodeClientData(rule, data)
 	return record, rejection
 }
 
 func encodeClientData(rule schema.RecordRule, data map[string]any) ([]byte, *models.Error) {
-	if rule.IsServerWritten {
-		return nil, newInvalidRecordError("type: only the server writes records of this type")
-	}
 	for _, fieldName := range rule.ServerFields {
 		delete(data, fieldName)
 	}

@@ -2,38 +2,90 @@ package services
 
 import (
 	"encoding/json"
-	"maps"
+	"errors"
 
+	"evenkeel/backend/api"
 	"evenkeel/backend/internal/database"
 	"evenkeel/backend/internal/models"
 	"evenkeel/backend/internal/schema"
 )
 
+// RecordWriter is the write path that sync, PUT and restore share.
+type RecordWriter struct {
+	Invites *Invites
+}
+
+// writeResult says what became of each record of a batch.
+type writeResult struct {
+	acceptedCount int
+	// storedWinners are the stored versions that won over an incoming record.
+	storedWinners []*models.Record
+	rejections    []api.Rejection
+}
+
+// writeSource says where a batch came from. A restore sends no invites.
+type writeSource int
+
+const (
+	sourceSync writeSource = iota
+	sourceRestore
+)
+
 // applyWrites stores each incoming record whose updatedAt is later than the stored version's.
-// It returns the stored versions that won instead.
-func applyWrites(queries *database.Queries, userID string, incomingRecords []*models.Record) ([]*models.Record, error) {
-	keys := make([]models.RecordKey, len(incomingRecords))
-	for index, record := range incomingRecords {
-		keys[index] = record.Key()
-	}
-	storedRecords, err := queries.FindRecords(userID, keys)
+func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, incomingRecords []*models.Record, source writeSource) (writeResult, error) {
+	var result writeResult
+	storedRecords, err := queries.FindRecords(userID, getRecordKeys(incomingRecords))
 	if err != nil {
-		return nil, err
+		return result, err
 	}
-	var acceptedRecords, storedWinners []*models.Record
-	for _, incoming := range incomingRecords {
+	var acceptedRecords []*models.Record
+	for _, incoming := range sortTombstonesFirst(incomingRecords) {
 		stored := storedRecords[incoming.Key()]
 		if stored != nil && stored.UpdatedAtMs >= incoming.UpdatedAtMs {
-			storedWinners = append(storedWinners, stored)
+			result.storedWinners = append(result.storedWinners, stored)
 			continue
 		}
-		if err := copyServerFields(stored, incoming); err != nil {
-			return nil, err
+		if incoming.Type == api.RecordTypeContact {
+			err = w.Invites.applyContactWrite(queries, userID, incoming, source)
+		} else {
+			err = copyServerFields(stored, incoming)
+		}
+		if refusal, isRefusal := errors.AsType[*models.Error](err); isRefusal {
+			result.rejections = append(result.rejections, api.Rejection{Type: string(incoming.Type), ID: incoming.ID, Code: refusal.Code, Message: refusal.Message})
+			continue
+		}
+		if err != nil {
+			return result, err
 		}
 		storedRecords[incoming.Key()] = incoming
 		acceptedRecords = append(acceptedRecords, incoming)
 	}
-	return storedWinners, queries.SaveRecords(userID, acceptedRecords)
+	result.acceptedCount = len(acceptedRecords)
+	if err := queries.SaveRecords(userID, acceptedRecords); err != nil {
+		return result, err
+	}
+	return result, deleteOrphanedReplies(queries, userID, acceptedRecords)
+}
+
+func getRecordKeys(records []*models.Record) []models.RecordKey {
+	keys := make([]models.RecordKey, len(records))
+	for index, record := range records {
+		keys[index] = record.Key()
+	}
+	return keys
+}
+
+// sortTombstonesFirst lets a removed contact free its address for another record of the same batch.
+func sortTombstonesFirst(records []*models.Record) []*models.Record {
+	var tombstones, liveRecords []*models.Record
+	for _, record := range records {
+		if record.Deleted {
+			tombstones = append(tombstones, record)
+		} else {
+			liveRecords = append(liveRecords, record)
+		}
+	}
+	return append(tombstones, liveRecords...)
 }
 
 // copyServerFields carries the server-owned fields of stored over to incoming.
@@ -53,15 +105,4 @@ func copyServerFields(stored, incoming *models.Record) error {
 		}
 	}
 	return setDataFields(incoming, serverFields)
-}
-
-// setDataFields overwrites fields in record.Data and keeps the others, known or not.
-func setDataFields(record *models.Record, fields map[string]any) (err error) {
-	var data map[string]any
-	if err := json.Unmarshal(record.Data, &data); err != nil {
-		return err
-	}
-	maps.Copy(data, fields)
-	record.Data, err = json.Marshal(data)
-	return err
 }

@@ -14,6 +14,7 @@ const pageSize = 1000
 // Records reads and writes a member's records. Sync and Put share one write path.
 type Records struct {
 	Database *database.Database
+	Writer   *RecordWriter
 	Epoch    string
 	Now      func() time.Time
 }
@@ -91,9 +92,9 @@ func (r *Records) Put(ctx context.Context, userID string, key models.RecordKey, 
 
 func (r *Records) write(ctx context.Context, userID string, inputs []api.UnvalidatedRecord) ([]*models.Record, []api.Rejection, error) {
 	rejections := []api.Rejection{}
-	var validRecords, storedWinners []*models.Record
+	var validRecords []*models.Record
 	for _, input := range inputs {
-		record, rejection := parseRecord(userID, input, r.Now())
+		record, rejection := parseRecord(userID, input, r.Now(), sourceSync)
 		if rejection != nil {
 			recordType, _ := input["type"].(string)
 			recordID, _ := input["id"].(string)
@@ -105,11 +106,12 @@ func (r *Records) write(ctx context.Context, userID string, inputs []api.Unvalid
 	if len(validRecords) == 0 {
 		return nil, rejections, nil
 	}
+	var result writeResult
 	err := r.Database.Write(ctx, func(queries *database.Queries) (err error) {
-		storedWinners, err = applyWrites(queries, userID, validRecords)
+		result, err = r.Writer.applyWrites(queries, userID, validRecords, sourceSync)
 		return err
 	})
-	return storedWinners, rejections, err
+	return result.storedWinners, append(rejections, result.rejections...), err
 }
 
 // buildPage takes up to limit+1 records; the extra one only sets HasMore.

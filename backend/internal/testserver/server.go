@@ -25,8 +25,7 @@ type Server struct {
 	T       testing.TB
 	App     *app.App
 	Options app.Options
-	Clock   *fakes.Clock
-	Outbox  *fakes.Outbox
+	fakes.Systems
 }
 
 // Response is a recorded HTTP response.
@@ -39,15 +38,15 @@ type Response struct {
 
 // New starts a server. Each of configure may change its options.
 func New(t testing.TB, configure ...func(options *app.Options)) *Server {
-	server := &Server{T: t, Clock: &fakes.Clock{}, Outbox: &fakes.Outbox{Output: io.Discard}}
+	server := &Server{T: t, Systems: fakes.NewSystems(io.Discard)}
 	server.Options = app.Options{
 		DatabasePath: filepath.Join(t.TempDir(), "test.db"),
 		Secret:       []byte("test-secret"),
 		Logger:       slog.New(slog.DiscardHandler),
-		Now:          server.Clock.Now,
+		PublicURL:    "https://evenkeel.test",
 		GenerateCode: services.GenerateRandomCode,
-		Mailer:       fakes.Mailer{Outbox: server.Outbox},
 	}
+	server.AddTo(&server.Options)
 	for _, changeOptions := range configure {
 		changeOptions(&server.Options)
 	}
