@@ -1,16 +1,22 @@
 package main
 
 import (
+	"cmp"
 	"context"
 
 	"evenkeel/backend/api"
 	"evenkeel/backend/dev/fakes"
+	"evenkeel/backend/internal/models"
 	"evenkeel/backend/internal/services"
 )
 
 // setSubscription changes the account's purchase at the fake store, then verifies it as the app would.
 // An account without a purchase gets one.
 func setSubscription(ctx context.Context, subscriptions *services.Subscriptions, verifier *fakes.StoreVerifier, userID string, isExpired bool) (*api.SubscriptionStatus, error) {
+	account, err := subscriptions.Database.Read(ctx).FindAccount(userID)
+	if account == nil {
+		return nil, cmp.Or[error](err, models.NewError(models.KindNotFound, "not_found", "no account has this userId"))
+	}
 	request := api.VerifyPurchaseRequest{Store: api.StoreApple, PurchaseToken: fakes.PurchaseTokenPrefix + userID}
 	for {
 		purchase, err := subscriptions.Database.Read(ctx).FindCurrentPurchase(userID)

@@ -7,6 +7,7 @@ import (
 	"sync"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"evenkeel/backend/api"
 )
@@ -24,9 +25,12 @@ type Hub struct {
 
 // NewHub returns a hub. Call Listen before it serves a request.
 func NewHub() *Hub {
-	server := socket.NewServer(nil, nil)
+	options := socket.DefaultServerOptions()
+	// The handshake's only credential is a bearer token, never a cookie, so Origin protects nothing.
+	options.SetCors(&types.Cors{Origin: "*"})
+	server := socket.NewServer(nil, options)
 	ctx, cancel := context.WithCancel(context.Background())
-	return &Hub{server: server, handler: server.ServeHandler(nil), ctx: ctx, cancel: cancel}
+	return &Hub{server: server, handler: server.ServeHandler(options), ctx: ctx, cancel: cancel}
 }
 
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {

@@ -44,7 +44,7 @@ func createMemberWithAllData(t *testing.T) (*testserver.Server, *testserver.Memb
 	server, member, _ := createAcceptedInvite(t, nil)
 	sendRequest(member, "A private message")
 	member.VerifyPurchase(purchaseToken)
-	registerDevice(t, member, "abc123")
+	registerDevice(t, member)
 	createExport(member)
 	return server, member
 }

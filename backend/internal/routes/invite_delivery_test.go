@@ -37,8 +37,8 @@ func failSMS(failureCount int32, err error) func(*app.Options) {
 	}
 }
 
-func registerDevice(t *testing.T, member *testserver.Member, token string) {
-	response := member.Send(http.MethodPut, "/devices/current", api.DeviceRequest{Platform: api.PlatformIos, Token: token})
+func registerDevice(t *testing.T, member *testserver.Member) {
+	response := member.Send(http.MethodPut, "/devices/current", api.DeviceRequest{Platform: api.PlatformIos, Token: "abc123"})
 	require.Equal(t, http.StatusNoContent, response.Status)
 }
 
@@ -151,7 +151,7 @@ func TestInviteChannelFollowsTheContactsDevice(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			server := testserver.New(t)
 			contact := server.SignIn(contactEmail)
-			registerDevice(t, contact, "abc123")
+			registerDevice(t, contact)
 			contact.Send(testCase.method, testCase.path, nil)
 			server.SignIn(memberEmail).SaveContact(contactID, pushFields)
 			assert.Equal(t, testCase.expectedChannel, server.ListMessages("invite")[0].Channel)
@@ -161,9 +161,9 @@ func TestInviteChannelFollowsTheContactsDevice(t *testing.T) {
 
 func TestDeviceTokenMovesToTheLatestSession(t *testing.T) {
 	server := testserver.New(t)
-	registerDevice(t, server.SignIn(contactEmail), "abc123")
+	registerDevice(t, server.SignIn(contactEmail))
 	member := server.SignIn(memberEmail)
-	registerDevice(t, member, "abc123")
+	registerDevice(t, member)
 	member.SaveContact(contactID, pushFields)
 	assert.Equal(t, "email", server.ListMessages("invite")[0].Channel)
 }
@@ -172,7 +172,7 @@ func TestInvalidDeviceTokenIsDeletedAndEmailIsSent(t *testing.T) {
 	server := testserver.New(t, func(options *app.Options) {
 		options.PushSenders[api.PlatformIos] = failingPushSender{notify.ErrDeviceTokenInvalid}
 	})
-	registerDevice(t, server.SignIn(contactEmail), "abc123")
+	registerDevice(t, server.SignIn(contactEmail))
 	server.SignIn(memberEmail).SaveContact(contactID, pushFields)
 	assert.Equal(t, "email", server.ListMessages("invite")[0].Channel)
 	assert.Zero(t, countRowsByTable(t, server)["devices"])

@@ -86,7 +86,7 @@ func TestAccountThatClaimedAShareLinkCannotReopen(t *testing.T) {
 func TestPushToAShareLinkClaimCarriesNoPrivateLink(t *testing.T) {
 	server, member, sharePath := createSharedInvite(t)
 	contact := server.SignIn(contactEmail)
-	registerDevice(t, contact, "abc123")
+	registerDevice(t, contact)
 	claimInvite(contact, sharePath)
 	respondInApp(contact, api.InviteActionAccept)
 	sendRequest(member, "Hello")

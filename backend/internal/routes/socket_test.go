@@ -11,9 +11,10 @@ import (
 	"evenkeel/backend/internal/testserver"
 )
 
-func TestHandshakeAcceptsTheAuthObject(t *testing.T) {
+func TestHandshakeAcceptsTheAuthObjectFromAnotherOrigin(t *testing.T) {
 	server := testserver.New(t)
-	assert.NotEmpty(t, server.DialSocket(nil, `{"token":"`+server.SignIn(memberEmail).Token+`"}`).ReadSessionID())
+	header := http.Header{"Origin": {"http://localhost:8081"}}
+	assert.NotEmpty(t, server.DialSocket(header, `{"token":"`+server.SignIn(memberEmail).Token+`"}`).ReadSessionID())
 }
 
 func TestHandshakeWithoutATokenIsRefused(t *testing.T) {

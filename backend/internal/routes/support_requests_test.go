@@ -39,7 +39,7 @@ func TestRequestCarriesTheMessageAndTheLink(t *testing.T) {
 
 func TestPushOmitsTheMembersMessage(t *testing.T) {
 	server, member, _ := createAcceptedInvite(t, pushFields)
-	registerDevice(t, server.SignIn(contactEmail), "abc123")
+	registerDevice(t, server.SignIn(contactEmail))
 	sendRequest(member, "I am in a flare")
 	message := server.ListMessages("supportRequest")[0]
 	assert.Equal(t, "push", message.Channel)

@@ -14,7 +14,7 @@
   <h2>If you accept</h2>
   <ul>
     <li>You get a message only when they choose to send one.</li>
-    <li>You can always answer "Later" or "I can't right now".</li>
+    <li>You can always answer “Later” or “I&nbsp;can't right now”.</li>
     {{if .CanSetQuietHours}}<li>Nothing is sent during your quiet hours.</li>{{end}}
     <li>You can stop at any time, from this page.</li>
   </ul>
