@@ -11,7 +11,10 @@ linters:
           files: ['!$test', '!**/backend/dev/**', '!**/internal/testserver/**']
           deny:
             - { pkg: evenkeel/backend/dev, desc: production code must not import fakes }
-            - { pkg: evenkeel/backend/internal/testserver, desc: production code must not import test helpers }
+            - {
+                pkg: evenkeel/backend/internal/testserver,
+                desc: production code must not import test helpers,
+              }
         routes:
           files: ['**/internal/routes/**', '!$test']
           deny:

@@ -967,8 +967,7 @@ components:
           enum: [notInvited, pending, accepted, declined, revoked]
           readOnly: true
         invitedAt: { type: string, format: date-time, x-go-type: string, nullable: true, readOnly: true }
-        lastReminderAt:
-          { type: string, format: date-time, x-go-type: string, nullable: true, readOnly: true }
+        lastReminderAt: { type: string, format: date-time, x-go-type: string, nullable: true, readOnly: true }
         reminderCount: { type: integer, minimum: 0, maximum: 2, readOnly: true }
         inviteDelivery:
           description: What happened to the latest invite message. Null when none was attempted.

@@ -1,5 +1,15 @@
-@font-face { font-family: Lexend; font-weight: 400; font-display: swap; src: url(lexend-400.ttf); }
-@font-face { font-family: Lexend; font-weight: 600; font-display: swap; src: url(lexend-600.ttf); }
+@font-face {
+  font-family: Lexend;
+  font-weight: 400;
+  font-display: swap;
+  src: url(lexend-400.ttf);
+}
+@font-face {
+  font-family: Lexend;
+  font-weight: 600;
+  font-display: swap;
+  src: url(lexend-600.ttf);
+}
 
 :root {
   --background: #f4f8f6;
@@ -31,22 +41,85 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
-body { background: var(--background); color: var(--text); font: 1rem/1.375 Lexend, system-ui, sans-serif; overflow-wrap: anywhere; }
-main, .stack, .card { display: flex; flex-direction: column; gap: 12px; }
-main { max-width: 30rem; min-height: 100dvh; margin: auto; padding: 20px; }
-h1 { font-size: 1.75rem; line-height: 1.215; font-weight: 600; }
-h2 { font-size: 1.125rem; line-height: 1.333; font-weight: 600; }
-ul { display: grid; gap: 8px; padding-left: 20px; }
-li::marker { color: var(--primary); }
-blockquote { font-size: 1.125rem; white-space: pre-wrap; }
-footer { margin-top: auto; color: var(--text-secondary); font-size: 0.75rem; line-height: 1.333; text-align: center; }
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
-.secondary { color: var(--text-secondary); font-size: 0.875rem; line-height: 1.43; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  background: var(--background);
+  color: var(--text);
+  font:
+    1rem/1.375 Lexend,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+main,
+.stack,
+.card {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+main {
+  max-width: 30rem;
+  min-height: 100dvh;
+  margin: auto;
+  padding: 20px;
+}
+h1 {
+  font-size: 1.75rem;
+  line-height: 1.215;
+  font-weight: 600;
+}
+h2 {
+  font-size: 1.125rem;
+  line-height: 1.333;
+  font-weight: 600;
+}
+ul {
+  display: grid;
+  gap: 8px;
+  padding-left: 20px;
+}
+li::marker {
+  color: var(--primary);
+}
+blockquote {
+  font-size: 1.125rem;
+  white-space: pre-wrap;
+}
+footer {
+  margin-top: auto;
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+  line-height: 1.333;
+  text-align: center;
+}
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+.secondary {
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+  line-height: 1.43;
+}
 
-.brand { display: flex; align-items: center; gap: 8px; margin-bottom: 4px; font-size: 1.125rem; font-weight: 600; }
-.brand rect { fill: var(--hero-end); }
-.brand path { fill: var(--hero-accent); }
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin-bottom: 4px;
+  font-size: 1.125rem;
+  font-weight: 600;
+}
+.brand rect {
+  fill: var(--hero-end);
+}
+.brand path {
+  fill: var(--hero-accent);
+}
 
 .hero {
   position: relative;
@@ -57,11 +130,29 @@ footer { margin-top: auto; color: var(--text-secondary); font-size: 0.75rem; lin
   background: linear-gradient(150deg, var(--hero-start), var(--hero-end));
   color: var(--on-hero);
 }
-.hero.closed { --hero-end: #24455f; --hero-accent: #a9d4f0; }
-.hero p { margin-top: 12px; }
-.waves { position: absolute; inset: auto 0 0; z-index: -1; width: 100%; height: 90px; fill: var(--hero-accent); fill-opacity: 0.08; }
+.hero.closed {
+  --hero-end: #24455f;
+  --hero-accent: #a9d4f0;
+}
+.hero p {
+  margin-top: 12px;
+}
+.waves {
+  position: absolute;
+  inset: auto 0 0;
+  z-index: -1;
+  width: 100%;
+  height: 90px;
+  fill: var(--hero-accent);
+  fill-opacity: 0.08;
+}
 
-.card { padding: 16px; border: 1px solid var(--divider); border-radius: 20px; background: var(--surface); }
+.card {
+  padding: 16px;
+  border: 1px solid var(--divider);
+  border-radius: 20px;
+  background: var(--surface);
+}
 
 .button {
   display: grid;
@@ -78,18 +169,61 @@ footer { margin-top: auto; color: var(--text-secondary); font-size: 0.75rem; lin
   text-decoration: none;
   cursor: pointer;
 }
-.button:active { opacity: 0.7; }
-.button.plain { min-height: 48px; border: 0; color: var(--primary); }
-.button.option { flex: auto; min-height: 48px; padding: 8px 12px; border: 0; border-radius: 16px; background: var(--surface-variant); font-size: 0.875rem; }
-.button.primary, .button[aria-pressed='true'] { border: 0; background: var(--primary); color: var(--on-primary); }
-.answers { display: flex; flex-wrap: wrap; gap: 8px; }
+.button:active {
+  opacity: 0.7;
+}
+.button.plain {
+  min-height: 48px;
+  border: 0;
+  color: var(--primary);
+}
+.button.option {
+  flex: auto;
+  min-height: 48px;
+  padding: 8px 12px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--surface-variant);
+  font-size: 0.875rem;
+}
+.button.primary,
+.button[aria-pressed='true'] {
+  border: 0;
+  background: var(--primary);
+  color: var(--on-primary);
+}
+.answers {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
 
-summary { padding: 13px 0; margin: -8px 0; color: var(--primary); font-weight: 600; cursor: pointer; }
-details form { margin-top: 12px; }
-.times { display: flex; flex-wrap: wrap; gap: 12px; }
-.times label { flex: 1 1 8rem; }
-label { display: grid; gap: 4px; color: var(--text-secondary); font-size: 0.875rem; }
-input, select {
+summary {
+  padding: 13px 0;
+  margin: -8px 0;
+  color: var(--primary);
+  font-weight: 600;
+  cursor: pointer;
+}
+details form {
+  margin-top: 12px;
+}
+.times {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+.times label {
+  flex: 1 1 8rem;
+}
+label {
+  display: grid;
+  gap: 4px;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+}
+input,
+select {
   width: 100%;
   min-height: 48px;
   padding: 0 12px;
