@@ -1,0 +1,74 @@
+import {
+  createDraft,
+  findCurrentCheckIn,
+  findNextCheckInTime,
+  isDraftExpired,
+  scoreAnswers,
+  suggestCheckInKind,
+  validateAnswer,
+} from './checkIns';
+import { buildQuestionnaire, selectAskedParts } from './dimensions';
+import { USER_DEFAULTS } from './user';
+
+const questionnaire = buildQuestionnaire([], [], (key) => key);
+const morningParts = selectAskedParts(questionnaire, 'morning');
+const createTime = (timeOfDay) => new Date(`2027-02-09T${timeOfDay}`);
+
+test('a score is the weighted mean of the answered questions', () => {
+  const values = { 'physical:eaten': 0, 'physical:movement': 1 };
+
+  expect(scoreAnswers(morningParts, values).dimensionScores).toEqual({ physical: 1 / 3 });
+});
+
+test('no answers give no zone', () => {
+  expect(scoreAnswers(morningParts, {})).toEqual({ answers: [], dimensionScores: {}, zone: null });
+});
+
+test('F18: a decimal comma is read as a decimal point', () => {
+  expect(scoreAnswers(morningParts, { 'physical:sleep': '6,5' }).answers).toMatchObject([{ value: 6.5 }]);
+});
+
+test('F18: a blank number is unanswered, not 0', () => {
+  expect(scoreAnswers(morningParts, { 'physical:sleep': ' ' }).answers).toEqual([]);
+});
+
+test.each(['25', '-1', 'six', '6.5.1', '1e1'])('%j is not a valid number of hours', (text) => {
+  expect(validateAnswer({ maxValue: 24 }, text)).toMatchObject({ key: 'validation.numberInRange' });
+});
+
+test('hours slept is asked in the morning only', () => {
+  const questionIds = selectAskedParts(questionnaire, 'evening')[0].questions.map(({ id }) => id);
+
+  expect(questionIds).toEqual(['physical:eaten', 'physical:movement']);
+});
+
+test('a later check-in without a zone leaves the current zone', () => {
+  const checkIns = [
+    { id: 'first', at: createTime('09:00').toISOString(), zone: 'Stop' },
+    { id: 'second', at: createTime('10:00').toISOString(), zone: null },
+  ];
+
+  expect(findCurrentCheckIn(checkIns, '2027-02-09', '00:00').id).toBe('first');
+});
+
+test.each([
+  ['08:00', [], 'morning'],
+  ['11:00', ['morning'], 'midday'],
+  ['14:00', [], 'midday'],
+  ['18:00', [], 'evening'],
+])('at %s after %j the suggested kind is %s', (timeOfDay, completedKinds, expectedKind) => {
+  expect(suggestCheckInKind(USER_DEFAULTS, createTime(timeOfDay), completedKinds)).toBe(expectedKind);
+});
+
+test('the next check-in skips a kind that is already done', () => {
+  expect(findNextCheckInTime(USER_DEFAULTS, createTime('08:00'), ['morning'])).toBe('13:00');
+});
+
+test('a draft expires after 3 hours', () => {
+  const draft = createDraft({ now: createTime('09:00') });
+
+  expect(['11:59', '12:00'].map((timeOfDay) => isDraftExpired(draft, createTime(timeOfDay)))).toEqual([
+    false,
+    true,
+  ]);
+});
