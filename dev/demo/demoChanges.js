@@ -1,0 +1,22 @@
+import { saveItem } from 'frontend/domain/changes';
+import { getLocalDate } from 'frontend/domain/dates';
+import { buildDailyHistory } from './dailyHistory';
+import { buildOpenTasks } from './openTasks';
+
+const DEMO_DAY_COUNT = 56;
+
+/** Returns the changes that give an account dayCount days of invented history before now. */
+export function buildDemoChanges({ userId, now, dayCount = DEMO_DAY_COUNT }) {
+  const context = { today: getLocalDate(now), now, dayCount };
+  return [
+    saveItem('user', {
+      id: userId,
+      displayName: 'Sam',
+      ageConfirmed: true,
+      onboardingCompleted: true,
+      region: 'US',
+    }),
+    ...buildDailyHistory(context),
+    ...buildOpenTasks(context),
+  ];
+}

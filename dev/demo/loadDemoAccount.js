@@ -1,0 +1,8 @@
+import testLogins from '../../backend/dev/test-logins.json';
+import { signInThroughApi, uploadChanges } from './accountClient';
+import { buildDemoChanges } from './demoChanges';
+
+export async function loadDemoAccount(apiUrl) {
+  const { client, userId } = await signInThroughApi(apiUrl, testLogins.demoAccountEmail);
+  await uploadChanges(client, buildDemoChanges({ userId, now: new Date() }));
+}

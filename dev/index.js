@@ -1,0 +1,23 @@
+// The development entry: the same App as the release, with stand-ins handed in.
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import App from 'frontend/App';
+import { deviceServices } from 'frontend/services/deviceServices';
+import { Platform } from 'react-native';
+import { createBrowserServices } from './standIns/browserServices';
+
+const isBrowser = Platform.OS === 'web';
+
+/** `npm run dev` serves the API on Expo's host, on the port below Expo's. */
+function getApiUrl() {
+  const [host, port] = (isBrowser ? window.location.host : Constants.expoConfig.hostUri).split(':');
+  return `http://${host}:${Number(port) - 1}`;
+}
+
+const services = {
+  ...deviceServices,
+  ...(isBrowser && createBrowserServices()),
+  http: { baseURL: getApiUrl() },
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { MIN_TARGET_SIZE } from '../styles/tokens';
+
+/** The base of every control: a button role, the minimum target size and pressed feedback. */
+export function Touchable({ style, disabled, ...pressableProps }) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,104 @@
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { renewSession, verifyCode } from '../api/auth';
+import { createApiClient } from '../api/client';
+import { mergeServerRecord } from '../domain/recordVersions';
+import { RecordStore } from '../storage/RecordStore';
+import { loadSession, removeSession, saveSession } from '../storage/sessionStorage';
+import { useServices } from './ServicesContext';
+
+const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const SIGNED_OUT = { status: 'signedOut', session: null, store: null };
+
+const SessionContext = createContext(null);
+
+async function restoreAccount({ secureStorage, storage, clock }) {
+  const session = await loadSession(secureStorage);
+  if (!session) return SIGNED_OUT;
+  const store = await RecordStore.open({ storage, clock, userId: session.userId });
+  // The iOS keychain outlives an uninstall, so a session can remain without its records.
+  return store.getItem('user', session.userId) ? { status: 'signedIn', session, store } : SIGNED_OUT;
+}
+
+/** Owns the signed-in account: its session, its record store and its API client. */
+export function SessionProvider({ children }) {
+  const services = useServices();
+  const [account, setAccount] = useState({ ...SIGNED_OUT, status: 'loading' });
+  const { session, store } = account;
+
+  const reload = useCallback(
+    () =>
+      restoreAccount(services).then(setAccount, () => setAccount({ ...SIGNED_OUT, status: 'storageError' })),
+    [services],
+  );
+  useEffect(() => {
+    reload();
+  }, [reload]);
+
+  /** Applies fields unless the session has been replaced since token was read. */
+  const updateSession = useCallback((token, fields) => {
+    setAccount((current) =>
+      current.session?.token === token ? { ...current, session: { ...current.session, ...fields } } : current,
+    );
+  }, []);
+
+  useEffect(() => {
+    // If this write fails, the stored token stays in use until it expires.
+    if (session) saveSession(services.secureStorage, session).catch(() => {});
+  }, [services, session]);
+
+  /** Erases this phone's copy and signs out. With keepPending, unsynced records stay for the next sign-in. */
+  const endSession = useCallback(
+    async ({ keepPending }) => {
+      await store.erase({ keepPending });
+      setAccount((current) => (current.store === store ? SIGNED_OUT : current));
+      await removeSession(services.secureStorage);
+    },
+    [services, store],
+  );
+
+  const token = session?.token;
+  const client = useMemo(() => {
+    function handleError(error) {
+      if (error.status === 401) updateSession(token, { isExpired: true });
+      // If erasing fails, the next request gets the same response and erases again.
+      if (error.code === 'account_deleted') endSession({ keepPending: false }).catch(() => {});
+    }
+    return createApiClient(services.http, { token, onError: handleError });
+  }, [services, token, updateSession, endSession]);
+
+  const signIn = useCallback(
+    async (email, code) => {
+      const { storage, clock, http } = services;
+      const { token, userId, user } = await verifyCode(createApiClient(http), {
+        email,
+        code,
+        ageConfirmed: true,
+      });
+      const accountStore =
+        store?.userId === userId ? store : await RecordStore.open({ storage, clock, userId });
+      await accountStore.updateRecords((cache) => [mergeServerRecord(cache.getRecord(user), user)]);
+      const newSession = { token, userId, email, renewedAt: clock.now().toISOString(), isExpired: false };
+      setAccount({ status: 'signedIn', session: newSession, store: accountStore });
+    },
+    [services, store],
+  );
+
+  const renewIfDue = useCallback(async () => {
+    const now = services.clock.now();
+    if (Math.abs(now - new Date(session.renewedAt)) < RENEWAL_INTERVAL_MS) return;
+    // A failed renewal is repeated after the next sync.
+    const response = await renewSession(client).catch(() => null);
+    if (response) updateSession(session.token, { token: response.token, renewedAt: now.toISOString() });
+  }, [services, session, client, updateSession]);
+
+  const value = useMemo(
+    () => ({ ...account, client, signIn, endSession, renewIfDue, reload }),
+    [account, client, signIn, endSession, renewIfDue, reload],
+  );
+  return <SessionContext value={value}>{children}</SessionContext>;
+}
+
+/** `status` is 'loading', 'storageError', 'signedOut' or 'signedIn'. `session` and `store` are null unless signed in. */
+export function useSession() {
+  return useContext(SessionContext);
+}

@@ -1,0 +1,57 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { ToastHost } from '../components/toast';
+import { useUser } from '../context/RecordsContext';
+import { useSession } from '../context/SessionContext';
+import { useTheme } from '../context/ThemeContext';
+import { buildNavigationTheme, buildPaperTheme } from '../styles/libraryThemes';
+import { COMMON_SCREENS, SCREENS_BY_STAGE, SIGN_IN_SCREENS } from './screens';
+
+const Stack = createStackNavigator();
+
+function getStage(status, user) {
+  if (status !== 'signedIn') return status;
+  return user.onboardingCompleted ? 'member' : 'onboarding';
+}
+
+export function RootNavigator({ onReady }) {
+  const theme = useTheme();
+  const { status, session } = useSession();
+  const stage = getStage(status, useUser());
+  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  if (stage === 'loading') return null;
+
+  const canSignIn = stage === 'signedOut' || session?.isExpired;
+  const screens = { ...SCREENS_BY_STAGE[stage], ...(canSignIn && SIGN_IN_SCREENS), ...COMMON_SCREENS };
+  const screenOptions = {
+    headerShown: false,
+    cardStyle: styles.card,
+    animation: theme.reduceMotion ? 'none' : 'default',
+  };
+
+  return (
+    <PaperProvider theme={paperTheme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <NavigationContainer theme={navigationTheme} onReady={onReady}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          {/* A new navigationKey closes every page of the previous stage or account. */}
+          <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
+            {Object.entries(screens).map(([name, getComponent]) => (
+              <Stack.Screen key={name} name={name} getComponent={getComponent} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+      <ToastHost />
+    </PaperProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { Page } from '../../components/layout/Page';
+import { SyncNotice } from '../../components/SyncNotice';
+import { DimensionTiles } from '../../components/zone/DimensionTiles';
+import { RecoveryActions } from '../../components/zone/RecoveryActions';
+import { useCurrentZone } from '../../hooks/useCurrentZone';
+import { DayPlan } from './DayPlan';
+import { StopPlan } from './StopPlan';
+import { TodayHeader } from './TodayHeader';
+import { ZoneCard } from './ZoneCard';
+
+export function TodayPage() {
+  const { zone, checkIn } = useCurrentZone();
+  return (
+    <Page isTab header={<TodayHeader />}>
+      <ZoneCard zone={zone} checkIn={checkIn} />
+      <SyncNotice />
+      {zone === 'Stop' ? (
+        <StopPlan checkIn={checkIn} />
+      ) : (
+        <>
+          {checkIn && <DimensionTiles dimensionScores={checkIn.dimensionScores} />}
+          <DayPlan zone={zone} />
+          {zone === 'Caution' && <RecoveryActions zone="Caution" />}
+        </>
+      )}
+    </Page>
+  );
+}
