@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import App from 'frontend/App';
 import { deviceServices } from 'frontend/services/deviceServices';
+import { createFakeBilling } from 'frontend/test/fakeBilling';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './standIns/browserServices';
 
@@ -17,6 +18,7 @@ function getApiUrl() {
 const services = {
   ...deviceServices,
   ...(isBrowser && createBrowserServices()),
+  billing: createFakeBilling(),
   http: { baseURL: getApiUrl() },
 };
 

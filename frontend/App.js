@@ -12,6 +12,7 @@ import { ClockProvider } from './context/ClockContext';
 import { DeviceValuesProvider } from './context/DeviceValuesContext';
 import { ServicesContext } from './context/ServicesContext';
 import { SessionProvider } from './context/SessionContext';
+import { SocketProvider } from './context/SocketContext';
 import { SyncProvider } from './context/SyncContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { i18n } from './locales/i18n';
@@ -32,6 +33,7 @@ const PROVIDERS = [
   ThemeProvider,
   SessionProvider,
   SyncProvider,
+  SocketProvider,
   ClockProvider,
 ];
 

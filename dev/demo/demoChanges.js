@@ -1,6 +1,11 @@
 import { saveItem } from 'frontend/domain/changes';
 import { getLocalDate } from 'frontend/domain/dates';
 import { buildDailyHistory } from './dailyHistory';
+import { buildProjects } from './projects';
+import { buildFlares } from './flares';
+import { buildSensoryHistory } from './sensory';
+import { buildDecisions } from './decisions';
+import { buildConversation } from './companion';
 import { buildOpenTasks } from './openTasks';
 
 const DEMO_DAY_COUNT = 56;
@@ -18,5 +23,10 @@ export function buildDemoChanges({ userId, now, dayCount = DEMO_DAY_COUNT }) {
     }),
     ...buildDailyHistory(context),
     ...buildOpenTasks(context),
+    ...buildProjects(context),
+    ...buildFlares(context),
+    ...buildSensoryHistory(context),
+    ...buildDecisions(context),
+    ...buildConversation(context),
   ];
 }

@@ -1,3 +1,7 @@
+import { browserBrightness } from './browserBrightness';
+import { browserFiles } from './browserFiles';
+import { browserNotifications } from './browserNotifications';
+import { browserPrinter } from './browserPrinter';
 import { browserStorage } from './browserStorage';
 
 function rejectWithoutDialer() {
@@ -9,6 +13,10 @@ export function createBrowserServices() {
   return {
     storage: browserStorage,
     secureStorage: browserStorage,
+    brightness: browserBrightness,
+    files: browserFiles,
+    notifications: browserNotifications,
+    printer: browserPrinter,
     haptics: { playTap() {} },
     dialer: {
       startCall: rejectWithoutDialer,

@@ -27,8 +27,8 @@ export function createEmail() {
   return `${randomUUID()}@example.test`;
 }
 
-/** Creates an onboarded account with the given user fields and changes. Returns `{ email, userId, client }`. */
-export async function createAccount({ user, changes = [] } = {}) {
+/** Creates an onboarded account with the given user fields, changes and subscription. Returns `{ email, userId, client }`. */
+export async function createAccount({ user, changes = [], subscription } = {}) {
   const account = await signInThroughApi(API_URL, createEmail());
   const userChange = saveItem('user', {
     id: account.userId,
@@ -37,7 +37,13 @@ export async function createAccount({ user, changes = [] } = {}) {
     ...user,
   });
   await uploadChanges(account.client, [userChange, ...changes]);
+  if (subscription) await setSubscription(account, subscription);
   return account;
+}
+
+/** Sets the account's subscription in the fake store to 'active' or 'expired'. */
+export function setSubscription({ client, userId }, status) {
+  return client.post('/dev/subscription', { userId, status });
 }
 
 export function getButton(scope, name) {

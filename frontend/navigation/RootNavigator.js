@@ -9,6 +9,7 @@ import { useUser } from '../context/RecordsContext';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { buildNavigationTheme, buildPaperTheme } from '../styles/libraryThemes';
+import { AppEffects } from './effects/AppEffects';
 import { COMMON_SCREENS, SCREENS_BY_STAGE, SIGN_IN_SCREENS } from './screens';
 
 const Stack = createStackNavigator();
@@ -46,6 +47,7 @@ export function RootNavigator({ onReady }) {
             ))}
           </Stack.Group>
         </Stack.Navigator>
+        <AppEffects />
       </NavigationContainer>
       <ToastHost />
     </PaperProvider>

@@ -9,6 +9,22 @@ const TABS = [
     icon: 'white-balance-sunny',
     getComponent: () => require('../pages/Today/TodayPage').TodayPage,
   },
+  {
+    name: 'Tasks',
+    icon: 'view-grid-outline',
+    getComponent: () => require('../pages/Tasks/TasksPage').TasksPage,
+  },
+  {
+    name: 'Projects',
+    icon: 'chart-timeline',
+    getComponent: () => require('../pages/Projects/ProjectsPage').ProjectsPage,
+  },
+  {
+    name: 'Patterns',
+    icon: 'chart-bell-curve-cumulative',
+    getComponent: () => require('../pages/Patterns/PatternsPage').PatternsPage,
+  },
+  { name: 'More', icon: 'dots-horizontal', getComponent: () => require('../pages/More/MorePage').MorePage },
 ];
 
 export function TabNavigator() {

@@ -3,9 +3,15 @@ import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
+import { io } from 'socket.io-client';
+import { billing } from './billing';
+import { brightness } from './brightness';
 import { dialer } from './dialer';
+import { files } from './files';
 import { haptics } from './haptics';
 import { network } from './network';
+import { notifications } from './notifications';
+import { printer } from './printer';
 
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -21,7 +27,13 @@ export const deviceServices = {
     removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
   },
   clipboard: { copyText: Clipboard.setStringAsync },
+  createSocket: io,
+  billing,
+  brightness,
   dialer,
+  files,
   haptics,
   network,
+  notifications,
+  printer,
 };

@@ -1,5 +1,13 @@
 import { AxiosError } from 'axios';
 
+export const TEST_FEATURES = {
+  companion: true,
+  stores: ['apple', 'google'].map((store) => ({ store, productId: 'evenkeel_plus_monthly' })),
+  channels: ['email', 'push', 'sms'],
+  termsUrl: 'https://example.test/terms',
+  privacyUrl: 'https://example.test/privacy',
+};
+
 /** Thrown by a route handler to respond with an API error. */
 export class FakeApiError extends Error {
   constructor(status, code, headers = {}) {
@@ -16,6 +24,7 @@ export function createFakeServer(clock, routes) {
   const server = { isOffline: false, requests: [], outgoingRecords: [] };
 
   server.routes = {
+    'GET /features': () => TEST_FEATURES,
     'POST /sync': () => ({
       cursor: 'cursor',
       hasMore: false,

@@ -1,6 +1,12 @@
 import { createTestId } from './builders';
+import { createFakeBilling } from './fakeBilling';
+import { createFakeBrightness } from './fakeBrightness';
 import { createFakeClock } from './fakeClock';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakePrinter } from './fakePrinter';
 import { createFakeServer } from './fakeServer';
+import { createFakeSocket } from './fakeSocket';
 import { createMemoryStorage } from './memoryStorage';
 
 /** A Tuesday morning, in the tests' time zone. */
@@ -9,12 +15,20 @@ export const TEST_TODAY = '2027-02-09';
 
 const createAsyncMock = () => jest.fn(async () => {});
 
-/** Returns a stand-in for every service in services/deviceServices.js, and the fake `server` behind `http`. */
+/** Returns a stand-in for every service in services/deviceServices.js, with the fake `server` and `socket`. */
 export function createTestServices({ now = TEST_NOW, routes } = {}) {
   const clock = createFakeClock(now);
   const server = createFakeServer(clock, routes);
+  const socket = createFakeSocket();
   return {
     server,
+    socket,
+    createSocket: () => socket,
+    billing: createFakeBilling(),
+    brightness: createFakeBrightness(),
+    files: createFakeFiles(),
+    notifications: createFakeNotifications(),
+    printer: createFakePrinter(),
     clock,
     createId: createTestId,
     getDeviceRegion: () => 'US',

@@ -1,0 +1,3 @@
+export function CommunicationCardRow() {
+  return null;
+}

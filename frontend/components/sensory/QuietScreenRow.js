@@ -1,0 +1,3 @@
+export function QuietScreenRow() {
+  return null;
+}

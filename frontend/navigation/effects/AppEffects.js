@@ -1,0 +1,18 @@
+import { ContactEffects } from './ContactEffects';
+import { FocusEffects } from './FocusEffects';
+import { ReminderEffects } from './ReminderEffects';
+import { SensoryEffects } from './SensoryEffects';
+import { SubscriptionEffects } from './SubscriptionEffects';
+
+/** Work that runs whichever page is open, signed in or not. It renders nothing. */
+export function AppEffects() {
+  return (
+    <>
+      <ContactEffects />
+      <FocusEffects />
+      <ReminderEffects />
+      <SensoryEffects />
+      <SubscriptionEffects />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function ContactEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusEffects() {
+  return null;
+}

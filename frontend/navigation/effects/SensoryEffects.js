@@ -1,0 +1,3 @@
+export function SensoryEffects() {
+  return null;
+}

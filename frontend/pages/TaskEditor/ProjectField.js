@@ -1,0 +1,3 @@
+export function ProjectField() {
+  return null;
+}
