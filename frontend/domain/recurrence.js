@@ -3,6 +3,9 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, shiftDate } from './dates';
 
+/** The values of daysOfWeek, in which 0 is Sunday, from Monday to Sunday. */
+export const WEEK_DAY_INDEXES = [1, 2, 3, 4, 5, 6, 0];
+
 /** Tells whether date is an occurrence. anchorDate is a known occurrence, which fixes the phase. */
 function isOccurrence({ recurrence, daysOfWeek, intervalDays, dayOfMonth }, anchorDate, date) {
   const day = parseISO(date);

@@ -17,6 +17,7 @@ import { createTask, normalizeTask, validateTask } from '../../domain/tasks';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { ProjectField } from './ProjectField';
 
 const RECURRENCES = ['none', 'daily', 'weekdays', 'weekly'];
 
@@ -95,6 +96,7 @@ export function TaskEditorPage({ route }) {
           isOptional={!isRecurring(values)}
         />
       </Card>
+      <ProjectField value={values.projectId} onChange={(projectId) => setFields({ projectId })} />
       <TextField
         multiline
         label={t('taskEditor.notes')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ZonePickerModal } from '../../components/modals/ZonePickerModal';
+import { QuietScreenRow } from '../../components/sensory/QuietScreenRow';
 import { RecoveryActions } from '../../components/zone/RecoveryActions';
 import { saveItem } from '../../domain/changes';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
@@ -17,6 +18,7 @@ export function StopPlan({ checkIn }) {
   return (
     <>
       <RecoveryActions zone="Stop" />
+      <QuietScreenRow />
       <ButtonRow>
         <Button
           variant="quiet"

@@ -1,4 +1,5 @@
 import { Page } from '../../components/layout/Page';
+import { BoomBustCard } from '../../components/patterns/BoomBustCard';
 import { SyncNotice } from '../../components/SyncNotice';
 import { DimensionTiles } from '../../components/zone/DimensionTiles';
 import { RecoveryActions } from '../../components/zone/RecoveryActions';
@@ -19,6 +20,7 @@ export function TodayPage() {
       ) : (
         <>
           {checkIn && <DimensionTiles dimensionScores={checkIn.dimensionScores} />}
+          <BoomBustCard />
           <DayPlan zone={zone} />
           {zone === 'Caution' && <RecoveryActions zone="Caution" />}
         </>
