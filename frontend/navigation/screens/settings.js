@@ -1,1 +1,3 @@
-export const SETTINGS_SCREENS = {};
+export const SETTINGS_SCREENS = {
+  Settings: () => require('../../pages/Settings/SettingsPage').SettingsPage,
+};
