@@ -2,10 +2,13 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import YAML from 'yaml';
+import { buildTimeZoneTable } from './timeZoneTable';
 
 const OPENAPI_PATH = 'backend/api/openapi.yaml';
+const TIME_ZONE_NAMES_PATH = 'backend/internal/web/time-zones.txt';
 const COPIED_FILES = {
   'backend/internal/companion/crisis-phrases.json': 'frontend/domain/crisisPhrases.gen.json',
+  'backend/internal/services/contact-messages.json': 'frontend/domain/contactMessages.gen.json',
 };
 const LIMIT_KEYWORDS = ['maxLength', 'minItems', 'maxItems', 'minimum', 'maximum', 'pattern'];
 
@@ -55,5 +58,8 @@ const rules = {
   records: Object.fromEntries(schemas.RecordType.enum.map((type) => [type, extractRecordRule(type)])),
 };
 fs.writeFileSync('frontend/domain/apiRules.gen.json', `${JSON.stringify(rules, null, 2)}\n`);
+
+const timeZoneTable = buildTimeZoneTable(fs.readFileSync(TIME_ZONE_NAMES_PATH, 'utf8').trim().split(/\s+/));
+fs.writeFileSync('frontend/domain/timeZones.gen.json', `${JSON.stringify(timeZoneTable)}\n`);
 
 for (const [sourcePath, targetPath] of Object.entries(COPIED_FILES)) fs.copyFileSync(sourcePath, targetPath);

@@ -14,8 +14,12 @@ export function useDialer() {
     closeFallback: () => setFallback(null),
     startCall: ({ number, displayNumber = number }) =>
       dialer.startCall(number).catch(() => setFallback({ text: displayNumber })),
-    composeText: ({ number, displayNumber = number, keyword }) =>
-      dialer.composeText(number, keyword).catch(() => setFallback({ text: displayNumber, keyword })),
+    composeText: ({ number, displayNumber = number, keyword, body = keyword }) =>
+      dialer.composeText(number, body).catch(() => setFallback({ text: displayNumber, keyword })),
+    composeEmail: ({ address, body }) =>
+      dialer
+        .openUrl(`mailto:${encodeURIComponent(address).replace('%40', '@')}?body=${encodeURIComponent(body)}`)
+        .catch(() => setFallback({ text: address })),
     openUrl: (url) => dialer.openUrl(url).catch(() => setFallback({ text: url })),
   };
 }
