@@ -1,1 +1,4 @@
-export const SUBSCRIPTION_SCREENS = {};
+export const SUBSCRIPTION_SCREENS = {
+  Paywall: () => require('../../pages/Paywall/PaywallPage').PaywallPage,
+  Subscription: () => require('../../pages/Subscription/SubscriptionPage').SubscriptionPage,
+};
