@@ -58,6 +58,7 @@ export function findNextCheckInTime({ checkinTimes, dayStartTime }, now, complet
   const nowOffset = getDayOffset(toTimeOfDay(now), dayStartTime);
   return CHECK_IN_KINDS.filter((kind) => checkinTimes[kind] && !completedKinds.includes(kind))
     .map((kind) => checkinTimes[kind])
+    .sort((left, right) => getDayOffset(left, dayStartTime) - getDayOffset(right, dayStartTime))
     .find((time) => getDayOffset(time, dayStartTime) > nowOffset);
 }
 
@@ -73,6 +74,36 @@ export function createDraft({ uniqueId, kind, now, dayStartTime }) {
     values: {},
     taskIds: [],
     wentWell: '',
+  };
+}
+
+/** Returns the latest check-in that has answers, or undefined. */
+export function findLastAnsweredCheckIn(checkIns) {
+  return sortByField(
+    checkIns.filter(({ answers }) => answers.length > 0),
+    'at',
+  ).at(-1);
+}
+
+/**
+ * Returns draft with the answers of lastCheckIn to the questions that it has not answered and that are unchanged.
+ * `copiedValues` holds what was copied and `copiedFromDate` its date.
+ */
+export function copyLastAnswers(draft, lastCheckIn, questionnaire) {
+  const questions = questionnaire.flatMap((part) => part.questions);
+  const canCopy = ({ questionId, kind, text }) =>
+    (draft.values[questionId] ?? '') === '' &&
+    questions.some(
+      (question) => question.id === questionId && question.kind === kind && question.text === text,
+    );
+  const copiedValues = Object.fromEntries(
+    lastCheckIn.answers.filter(canCopy).map(({ questionId, value }) => [questionId, value]),
+  );
+  return {
+    ...draft,
+    values: { ...draft.values, ...copiedValues },
+    copiedValues,
+    copiedFromDate: lastCheckIn.localDate,
   };
 }
 
@@ -134,5 +165,16 @@ export function buildCheckIn(draft, askedParts, now) {
     localDate: draft.localDate,
     ...scoreAnswers(askedParts, draft.values),
     ...(wentWell && { wentWell }),
+  };
+}
+
+/** Returns the check-in of a zone picked directly. It scores only the answers that the member gave in draft. */
+export function buildPickedCheckIn(draft, askedParts, now, selectedZone) {
+  const givenEntries = Object.entries(draft.values).filter(
+    ([questionId, value]) => value !== draft.copiedValues?.[questionId],
+  );
+  return {
+    ...buildCheckIn({ ...draft, values: Object.fromEntries(givenEntries) }, askedParts, now),
+    selectedZone,
   };
 }

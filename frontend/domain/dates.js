@@ -29,9 +29,10 @@ export function getDayStart(date, dayStartTime = '00:00') {
 
 /** Returns the member's date at instant. Before dayStartTime it is still the previous date. */
 export function getLocalDate(instant, dayStartTime = '00:00') {
-  const calendarDate = toDateString(instant);
-  const hasDayStarted = new Date(instant) >= getDayStart(calendarDate, dayStartTime);
-  return hasDayStarted ? calendarDate : shiftDate(calendarDate, -1);
+  let date = toDateString(instant);
+  // This runs twice when a clock change moves the previous date's dayStartTime past midnight.
+  while (new Date(instant) < getDayStart(date, dayStartTime)) date = shiftDate(date, -1);
+  return date;
 }
 
 export function shiftDate(date, dayCount) {

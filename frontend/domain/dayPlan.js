@@ -1,19 +1,30 @@
 import { isRecurring, isRoutineDue } from './recurrence';
-import { compareTasks } from './tasks';
+import { sortByField } from './sorting';
+import { compareTasks, isEssentialTask } from './tasks';
 
 const TOP_TASK_COUNT = 3;
 
-export function listDueRoutines(tasks, date) {
-  return tasks.filter((task) => isRoutineDue(task, date)).sort(compareTasks);
+/** Returns the recurring tasks due on date, essentials first. During a pause only essentials are due. */
+export function listDueRoutines(tasks, date, isPaused = false) {
+  const routines = tasks.filter((task) => isRoutineDue(task, date)).sort(compareTasks);
+  const essentials = routines.filter(isEssentialTask);
+  return isPaused ? essentials : [...essentials, ...routines.filter((task) => !isEssentialTask(task))];
+}
+
+/** Returns the essentials that are due or done on date, in an order that completing one does not change. */
+export function listEssentials(tasks, date) {
+  const isListed = (task) =>
+    isEssentialTask(task) && (isRoutineDue(task, date) || task.lastDoneDate === date);
+  return sortByField(tasks.filter(isListed), 'title');
 }
 
 /** Returns the tasks that Today shows in zone, which is null when unknown. */
-export function buildDayPlan(tasks, zone, today) {
+export function buildDayPlan(tasks, zone, today, isPaused = false) {
   if (zone === 'Stop') return { routines: [], topTasks: [], deferredTasks: [] };
   const openTasks = tasks.filter((task) => task.status === 'open' && !isRecurring(task)).sort(compareTasks);
   const isFitting = (task) => zone !== 'Caution' || task.load === 'low';
   return {
-    routines: listDueRoutines(tasks, today),
+    routines: listDueRoutines(tasks, today, isPaused),
     topTasks: openTasks.filter(isFitting).slice(0, TOP_TASK_COUNT),
     deferredTasks: openTasks.filter((task) => task.urgent && !isFitting(task)),
   };

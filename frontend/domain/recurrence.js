@@ -32,6 +32,13 @@ function findOccurrence(task, anchorDate, startDate) {
   return date;
 }
 
+/** Returns the dayOfMonth of a monthly task moved to date. A short month's last day keeps a later dayOfMonth. */
+export function resolveDayOfMonth(dayOfMonth, date) {
+  const day = parseISO(date);
+  const isShortenedByMonth = dayOfMonth > day.getDate() && day.getDate() === getDaysInMonth(day);
+  return isShortenedByMonth ? dayOfMonth : day.getDate();
+}
+
 export function isRecurring(task) {
   return task.recurrence !== 'none';
 }

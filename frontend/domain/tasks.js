@@ -1,6 +1,8 @@
 import { deleteItem, saveItem } from './changes';
-import { getFirstDueDate, getNextDueDate, isRecurring } from './recurrence';
+import { shiftDate } from './dates';
+import { getFirstDueDate, getNextDueDate, isRecurring, resolveDayOfMonth } from './recurrence';
 import { compareValues } from './sorting';
+import { normalizeSteps, resetSteps, validateSteps } from './steps';
 import { getLimits, validateText } from './validation';
 
 const LOAD_COSTS = { low: 1, high: 3 };
@@ -18,8 +20,18 @@ export function createTask({ id, now, ...fields }) {
   return { id, createdAt: now.toISOString(), ...defaults, ...fields };
 }
 
+/** Only a recurring task can be essential. */
+export function isEssentialTask(task) {
+  return Boolean(task.isEssential) && isRecurring(task);
+}
+
 export function getLoadCost(task) {
-  return LOAD_COSTS[task.load];
+  return isEssentialTask(task) ? 0 : LOAD_COSTS[task.load];
+}
+
+/** Tells whether task needs no completion on date: it is done, or it recurs and was done on date or later. */
+export function isTaskDone(task, date) {
+  return task.status === 'done' || (isRecurring(task) && (task.lastDoneDate ?? '') >= date);
 }
 
 /** Orders urgent tasks first, then by due date, then by creation. */
@@ -32,25 +44,30 @@ export function compareTasks(left, right) {
   );
 }
 
-/** Two phones that complete task on one localDate produce the same id. */
+/** Two phones that complete a task on one localDate produce the same id. */
+export function getCompletionId(taskId, localDate) {
+  return `${taskId}:${localDate}`;
+}
+
 export function createCompletion(task, localDate, now) {
   return {
-    id: `${task.id}:${localDate}`,
+    id: getCompletionId(task.id, localDate),
     taskId: task.id,
     title: task.title,
     localDate,
     at: now.toISOString(),
     loadCost: getLoadCost(task),
+    ...(isEssentialTask(task) && { isEssential: true }),
     previousDueDate: task.dueDate ?? null,
     previousLastDoneDate: task.lastDoneDate ?? null,
   };
 }
 
-/** Returns the changes that complete task on localDate. */
+/** Returns the changes that complete task on localDate. A recurring task's steps start over. */
 export function completeTask(task, localDate, now) {
   const completion = createCompletion(task, localDate, now);
   const progress = isRecurring(task)
-    ? { dueDate: getNextDueDate(task, localDate) }
+    ? { dueDate: getNextDueDate(task, localDate), steps: resetSteps(task.steps) }
     : { status: 'done', completedAt: completion.at };
   return [
     saveItem('taskCompletion', completion),
@@ -72,16 +89,66 @@ export function undoCompletion(completion, task) {
   return [saveItem('task', reopenedTask), deletion];
 }
 
-export function validateTask({ title, notes = '' }) {
+/** Returns a recurring task moved to its next occurrence. Nothing records that one was skipped. */
+export function skipOccurrence(task, today) {
+  return { ...task, dueDate: getNextDueDate(task, today), steps: resetSteps(task.steps) };
+}
+
+/** Returns the open one-off tasks whose dueDate is before today. */
+export function listPastDueTasks(tasks, today) {
+  return tasks.filter(
+    (task) => task.status === 'open' && !isRecurring(task) && task.dueDate && task.dueDate < today,
+  );
+}
+
+/** value is a number or typed text. It is undefined when the default applies. */
+function validateWholeNumber(value, { minimum, maximum }) {
+  const isValid = value === undefined || (/^\s*\d+\s*$/.test(value) && value >= minimum && value <= maximum);
+  return isValid ? null : { key: 'taskEditor.wholeNumberInRange', minimum, maximum };
+}
+
+/** Validates the one field that the task's recurrence uses. */
+export function validateRecurrence({ recurrence, daysOfWeek, intervalDays, dayOfMonth }) {
+  const limits = getLimits('task');
+  if (recurrence === 'interval') return validateWholeNumber(intervalDays, limits.intervalDays);
+  if (recurrence === 'monthly') return validateWholeNumber(dayOfMonth, limits.dayOfMonth);
+  return recurrence === 'daysOfWeek' && !daysOfWeek?.length ? { key: 'taskEditor.dayRequired' } : null;
+}
+
+export function validateTask(task) {
   const limits = getLimits('task');
   return {
-    title: validateText(title, limits.title, 'taskEditor.titleRequired'),
-    notes: validateText(notes, limits.notes),
+    title: validateText(task.title, limits.title, 'taskEditor.titleRequired'),
+    notes: validateText(task.notes ?? '', limits.notes),
+    recurrence: validateRecurrence(task),
+    steps: validateSteps(task.steps),
   };
 }
 
-/** Returns task as it is stored. A recurring task's dueDate is its first occurrence from the chosen date, or from today. */
+/** Returns the recurrence's own field as it is stored, and the fields of other recurrences as undefined. */
+function normalizeRecurrence({ recurrence, daysOfWeek, intervalDays, dayOfMonth }, startDate) {
+  return {
+    daysOfWeek: recurrence === 'daysOfWeek' ? daysOfWeek : undefined,
+    intervalDays: recurrence === 'interval' ? Number(intervalDays ?? 1) : undefined,
+    dayOfMonth:
+      recurrence === 'monthly' ? Number(dayOfMonth ?? resolveDayOfMonth(undefined, startDate)) : undefined,
+  };
+}
+
+/**
+ * Returns a valid task as it is stored. A recurring task's dueDate is its first occurrence from the chosen date.
+ * Without one it counts from today, or from tomorrow when the task was done today.
+ */
 export function normalizeTask(task, today) {
-  const dueDate = isRecurring(task) ? getFirstDueDate(task, task.dueDate ?? today) : task.dueDate;
-  return { ...task, title: task.title.trim(), dueDate };
+  const startDate = task.dueDate ?? (task.lastDoneDate === today ? shiftDate(today, 1) : today);
+  const normalizedTask = {
+    ...task,
+    ...normalizeRecurrence(task, startDate),
+    title: task.title.trim(),
+    isEssential: isEssentialTask(task) || undefined,
+    steps: normalizeSteps(task.steps),
+  };
+  return isRecurring(task)
+    ? { ...normalizedTask, dueDate: getFirstDueDate(normalizedTask, startDate) }
+    : normalizedTask;
 }

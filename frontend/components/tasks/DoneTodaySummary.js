@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../context/SessionContext';
 import { toTimeOfDay } from '../../domain/dates';
-import { undoCompletion } from '../../domain/tasks';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useReopenTask } from '../../hooks/useReopenTask';
 import { useTodayItems } from '../../hooks/useTodayItems';
 import { ListCard } from '../Card';
 import { Collapsible } from '../Collapsible';
@@ -12,13 +10,9 @@ import { ListRow } from '../ListRow';
 /** Today's completions, collapsed to their count. Unticking one reopens its task. */
 export function DoneTodaySummary() {
   const { t } = useTranslation();
-  const { store } = useSession();
-  const { write } = useRecordWriter();
+  const reopenTask = useReopenTask();
   const completions = useTodayItems('taskCompletion');
   if (completions.length === 0) return null;
-
-  const reopenTask = (completion) =>
-    write(undoCompletion(completion, store.getItem('task', completion.taskId)));
 
   return (
     <Collapsible icon="check-circle" title={t('tasks.doneToday', { count: completions.length })}>

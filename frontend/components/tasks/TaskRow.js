@@ -1,30 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../context/ClockContext';
-import { getLoadCost } from '../../domain/tasks';
+import { getLoadCost, isEssentialTask } from '../../domain/tasks';
 import { useCompleteTask } from '../../hooks/useCompleteTask';
 import { Chip } from '../Chip';
 import { Checkbox } from '../inputs/Checkbox';
 import { ListRow } from '../ListRow';
-import { describeSchedule } from './describeSchedule';
+import { useTaskSubtitle } from './useTaskSubtitle';
 
 /** An open task in a ListCard. The checkbox completes it and the text opens the editor. */
 export const TaskRow = memo(function TaskRow({ task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const completeTask = useCompleteTask();
-  const today = useToday();
+  const subtitle = useTaskSubtitle(task);
   return (
     <ListRow
       leading={<Checkbox label={task.title} onPress={() => completeTask(task)} />}
       title={task.title}
-      subtitle={describeSchedule(task, today, t)}
+      subtitle={subtitle}
       trailing={
-        <Chip
-          label={t('tasks.loadCost', { count: getLoadCost(task) })}
-          tone={task.load === 'high' ? 'Caution' : 'GO'}
-        />
+        isEssentialTask(task) ? (
+          <Chip label={t('tasks.essential')} />
+        ) : (
+          <Chip
+            label={t('tasks.loadCost', { count: getLoadCost(task) })}
+            tone={task.load === 'high' ? 'Caution' : 'GO'}
+          />
+        )
       }
       onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
     />

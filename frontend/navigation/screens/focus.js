@@ -1,1 +1,3 @@
-export const FOCUS_SCREENS = {};
+export const FOCUS_SCREENS = {
+  DaySettings: () => require('../../pages/DaySettings/DaySettingsPage').DaySettingsPage,
+};

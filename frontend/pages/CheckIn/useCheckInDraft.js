@@ -1,19 +1,23 @@
 import { useState } from 'react';
 import { useLocalValue, useUser } from '../../context/RecordsContext';
 import { useServices } from '../../context/ServicesContext';
-import { createDraft, isDraftExpired, suggestCheckInKind } from '../../domain/checkIns';
+import { copyLastAnswers, createDraft, isDraftExpired, suggestCheckInKind } from '../../domain/checkIns';
+import { useLastAnsweredCheckIn } from '../../hooks/useLastAnsweredCheckIn';
+import { useQuestionnaire } from '../../hooks/useQuestionnaire';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useTodayItems } from '../../hooks/useTodayItems';
 
 /** Resumes the stored draft unless it has expired or is not of requestedKind. Every change is stored. */
-export function useCheckInDraft(requestedKind) {
+export function useCheckInDraft({ kind: requestedKind, startsFromLastAnswers } = {}) {
   const { clock, createId } = useServices();
   const { setLocalValues } = useRecordWriter();
   const user = useUser();
   const storedDraft = useLocalValue('checkInDraft');
   const completedKinds = useTodayItems('checkIn').map(({ kind }) => kind);
+  const questionnaire = useQuestionnaire();
+  const lastCheckIn = useLastAnsweredCheckIn();
 
-  const [draft, setDraft] = useState(() => {
+  function openDraft() {
     const now = clock.now();
     const canResume =
       storedDraft &&
@@ -22,7 +26,13 @@ export function useCheckInDraft(requestedKind) {
     if (canResume) return storedDraft;
     const kind = requestedKind ?? suggestCheckInKind(user, now, completedKinds);
     return createDraft({ uniqueId: createId(), kind, now, dayStartTime: user.dayStartTime });
-  });
+  }
+
+  const [draft, setDraft] = useState(() =>
+    startsFromLastAnswers && lastCheckIn
+      ? copyLastAnswers({ ...openDraft(), stepIndex: 0 }, lastCheckIn, questionnaire)
+      : openDraft(),
+  );
 
   function updateDraft(fields) {
     const nextDraft = { ...draft, ...fields };
@@ -30,5 +40,11 @@ export function useCheckInDraft(requestedKind) {
     setLocalValues({ checkInDraft: nextDraft });
   }
 
-  return { draft, updateDraft, removeStoredDraft: () => setLocalValues({ checkInDraft: undefined }) };
+  return {
+    draft,
+    updateDraft,
+    canCopyAnswers: Boolean(lastCheckIn) && !draft.copiedFromDate,
+    copyAnswers: () => updateDraft(copyLastAnswers(draft, lastCheckIn, questionnaire)),
+    removeStoredDraft: () => setLocalValues({ checkInDraft: undefined }),
+  };
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DateField } from '../../components/inputs/DateField';
+import { FieldError } from '../../components/inputs/Field';
 import { OptionGroup } from '../../components/inputs/OptionGroup';
 import { TextField } from '../../components/inputs/TextField';
 import { Page } from '../../components/layout/Page';
@@ -13,19 +14,22 @@ import { useItem, useUser } from '../../context/RecordsContext';
 import { useServices } from '../../context/ServicesContext';
 import { saveItem } from '../../domain/changes';
 import { isRecurring } from '../../domain/recurrence';
-import { createTask, normalizeTask, validateTask } from '../../domain/tasks';
+import { createTask, isTaskDone, normalizeTask, skipOccurrence, validateTask } from '../../domain/tasks';
+import { hasErrors } from '../../domain/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { formatRelativeDate } from '../../locales/formatDates';
+import { SPACING } from '../../styles/tokens';
 import { ProjectField } from './ProjectField';
-
-const RECURRENCES = ['none', 'daily', 'weekdays', 'weekly'];
+import { ScheduleFields } from './ScheduleFields';
+import { StepFields } from './StepFields';
 
 /** `route.params` has the `taskId` to edit, or `initialFields` for a new task. */
 export function TaskEditorPage({ route }) {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
-  const { write, deleteWithUndo } = useRecordWriter();
+  const { write, writeWithUndo, deleteWithUndo } = useRecordWriter();
   const { matrixAxis } = useUser();
   const today = useToday();
   const storedTask = useItem('task', route.params?.taskId);
@@ -41,6 +45,17 @@ export function TaskEditorPage({ route }) {
     leavePage();
   }
 
+  async function skipTask() {
+    const task = normalizeTask(values, today);
+    const skippedTask = skipOccurrence(task, today);
+    const isWritten = await writeWithUndo({
+      changes: [saveItem('task', skippedTask)],
+      undoChanges: [saveItem('task', task)],
+      message: t('taskEditor.skipped', { date: formatRelativeDate(skippedTask.dueDate, today) }),
+    });
+    if (isWritten) leavePage();
+  }
+
   async function deleteTask() {
     if (await deleteWithUndo('task', storedTask, t('taskEditor.deleted'))) leavePage();
   }
@@ -53,7 +68,12 @@ export function TaskEditorPage({ route }) {
           exit="close"
         />
       }
-      footer={<Button label={t('common.save')} onPress={() => submit(saveTask)} />}
+      footer={
+        <>
+          {hasErrors(errors) && <FieldError error={{ key: 'validation.seeAbove' }} />}
+          <Button label={t('common.save')} onPress={() => submit(saveTask)} />
+        </>
+      }
     >
       <TextField
         label={t('taskEditor.title')}
@@ -62,6 +82,19 @@ export function TaskEditorPage({ route }) {
         error={errors.title}
         autoFocus={!storedTask}
       />
+      {storedTask && !isTaskDone(storedTask, today) && (
+        <View style={styles.actions}>
+          {isRecurring(storedTask) && isRecurring(values) && (
+            <Button
+              variant="neutral"
+              isSmall
+              label={t('taskEditor.skip')}
+              onPress={() => submit(skipTask)}
+              style={styles.action}
+            />
+          )}
+        </View>
+      )}
       <Card>
         <OptionGroup
           label={t('tasks.urgency.label')}
@@ -82,20 +115,8 @@ export function TaskEditorPage({ route }) {
           onChange={(load) => setFields({ load })}
         />
       </Card>
-      <Card>
-        <OptionGroup
-          label={t('taskEditor.repeat')}
-          options={RECURRENCES.map((value) => ({ value, label: t(`tasks.recurrence.${value}`) }))}
-          value={values.recurrence}
-          onChange={(recurrence) => setFields({ recurrence })}
-        />
-        <DateField
-          label={t(isRecurring(values) ? 'taskEditor.nextDate' : 'taskEditor.dueDate')}
-          value={normalizeTask(values, today).dueDate}
-          onChange={(dueDate) => setFields({ dueDate })}
-          isOptional={!isRecurring(values)}
-        />
-      </Card>
+      <ScheduleFields values={values} error={errors.recurrence} setFields={setFields} />
+      <StepFields steps={values.steps ?? []} onChange={(steps) => setFields({ steps })} />
       <ProjectField value={values.projectId} onChange={(projectId) => setFields({ projectId })} />
       <TextField
         multiline
@@ -109,3 +130,8 @@ export function TaskEditorPage({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  action: { flexGrow: 1 },
+});

@@ -11,6 +11,7 @@ import { TaskList } from '../../components/tasks/TaskList';
 import { useToday } from '../../context/ClockContext';
 import { useItems } from '../../context/RecordsContext';
 import { buildDayPlan } from '../../domain/dayPlan';
+import { usePause } from '../../hooks/usePause';
 
 /** The tasks that fit zone. Today does not render it in Stop. */
 export function DayPlan({ zone }) {
@@ -18,9 +19,10 @@ export function DayPlan({ zone }) {
   const navigation = useNavigation();
   const tasks = useItems('task');
   const today = useToday();
+  const { isPaused } = usePause();
   const { routines, topTasks, deferredTasks } = useMemo(
-    () => buildDayPlan(tasks, zone, today),
-    [tasks, zone, today],
+    () => buildDayPlan(tasks, zone, today, isPaused),
+    [tasks, zone, today, isPaused],
   );
   const addTask = () => navigation.navigate('TaskEditor');
 

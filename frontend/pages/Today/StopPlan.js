@@ -8,6 +8,7 @@ import { QuietScreenRow } from '../../components/sensory/QuietScreenRow';
 import { RecoveryActions } from '../../components/zone/RecoveryActions';
 import { saveItem } from '../../domain/changes';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { Essentials } from './Essentials';
 
 /** What Today shows under the zone card in Stop. */
 export function StopPlan({ checkIn }) {
@@ -18,6 +19,7 @@ export function StopPlan({ checkIn }) {
   return (
     <>
       <RecoveryActions zone="Stop" />
+      <Essentials />
       <QuietScreenRow />
       <ButtonRow>
         <Button

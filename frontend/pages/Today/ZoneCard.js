@@ -15,6 +15,7 @@ import { useTodayItems } from '../../hooks/useTodayItems';
 import { ZONE_ICONS } from '../../styles/icons';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Meter } from './Meter';
+import { ZoneBadge } from './ZoneBadge';
 
 function Meters({ zone, capacity, cardColors }) {
   const { t } = useTranslation();
@@ -74,11 +75,7 @@ export function ZoneCard({ zone, checkIn }) {
     <ZoneBackground zone={zone} capacity={zone === 'Stop' ? 0 : (capacity ?? undefined)} style={styles.card}>
       <View style={styles.top}>
         <View style={styles.headline} aria-live="polite">
-          <View style={[styles.badge, { backgroundColor: cardColors.accent }]}>
-            <Text variant="label" color={cardColors.onAccent}>
-              {t(`zones.${zoneName}`)}
-            </Text>
-          </View>
+          <ZoneBadge zone={zone} cardColors={cardColors} />
           <Text variant="cardTitle" color={cardColors.text}>
             {t(`today.headlines.${zoneName}`)}
           </Text>
@@ -106,7 +103,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.gap, padding: SPACING.page, borderRadius: RADIUS.zoneCard },
   top: { flexDirection: 'row', gap: SPACING.page },
   headline: { flex: 1, alignItems: 'flex-start', gap: SPACING.gap },
-  badge: { paddingHorizontal: SPACING.gap, paddingVertical: SPACING.tiny, borderRadius: RADIUS.round },
   meters: { gap: 10 },
   prompt: {
     flexDirection: 'row',

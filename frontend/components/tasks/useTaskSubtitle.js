@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../context/ClockContext';
+import { useItem } from '../../context/RecordsContext';
+import { toTimeOfDay } from '../../domain/dates';
+import { countDoneSteps } from '../../domain/steps';
+import { getCompletionId, isEssentialTask } from '../../domain/tasks';
+import { formatRelativeDate } from '../../locales/formatDates';
+import { describeSchedule } from './describeSchedule';
+
+/** Returns the task's schedule, or when an essential was last done, followed by the progress of its steps. */
+export function useTaskSubtitle(task) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { lastDoneDate, steps = [] } = task;
+  // This subscribes to one completion, so that completing another task renders nothing here.
+  const lastCompletion = useItem('taskCompletion', getCompletionId(task.id, lastDoneDate));
+
+  function describeLastDone() {
+    const date = formatRelativeDate(lastDoneDate, today);
+    if (!lastCompletion) return t('tasks.lastDone', { date });
+    return t('tasks.lastDoneAt', { date, time: toTimeOfDay(lastCompletion.at) });
+  }
+
+  return [
+    isEssentialTask(task) && lastDoneDate ? describeLastDone() : describeSchedule(task, today, t),
+    steps.length > 0 && t('tasks.stepProgress', { doneCount: countDoneSteps(steps), count: steps.length }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
