@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useTheme } from '../context/ThemeContext';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '../styles/tokens';
+import { BUTTON_HEIGHT, MOTION_DURATION_MS, RADIUS, SPACING } from '../styles/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -51,7 +51,15 @@ const TOAST_CONFIG = { message: ({ isVisible, props }) => isVisible && <ToastMes
 /** Displays toasts. A native modal covers the app's host, so it needs its own. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  const animationConfig = { type: 'timing', duration: useTheme().reduceMotion ? 0 : MOTION_DURATION_MS };
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      animationConfig={animationConfig}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { PALETTES } from '../styles/palettes';
 import { useDeviceValue } from './DeviceValuesContext';
 
 const ThemeContext = createContext(null);
+const AppliedPresetContext = createContext(null);
 
 function useSystemReduceMotion() {
   const [isEnabled, setIsEnabled] = useState(false);
@@ -15,12 +16,11 @@ function useSystemReduceMotion() {
   return isEnabled;
 }
 
-/** Derives the theme from the system, the device value `appearance` and the device value `activePreset`. */
-export function ThemeProvider({ children }) {
+/** Gives children the theme that results from the system, the device value `appearance` and preset, if any. */
+export function PresetThemeProvider({ preset, children }) {
   const systemScheme = useColorScheme();
   const isSystemMotionReduced = useSystemReduceMotion();
   const appearance = useDeviceValue('appearance') ?? 'system';
-  const preset = useDeviceValue('activePreset');
 
   const isLowContrast = preset?.contrast === 'low';
   const isDark = isLowContrast || (appearance === 'system' ? systemScheme : appearance) === 'dark';
@@ -33,6 +33,24 @@ export function ThemeProvider({ children }) {
   }, [isLowContrast, isDark, reduceMotion, isMuted]);
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** Themes the app with the preset that is being previewed, or else the device value `activePreset`. */
+export function ThemeProvider({ children }) {
+  const activePreset = useDeviceValue('activePreset');
+  const [previewPreset, setPreviewPreset] = useState(null);
+  const appliedPreset = previewPreset ?? activePreset;
+  const value = useMemo(() => ({ appliedPreset, setPreviewPreset }), [appliedPreset]);
+  return (
+    <AppliedPresetContext value={value}>
+      <PresetThemeProvider preset={appliedPreset}>{children}</PresetThemeProvider>
+    </AppliedPresetContext>
+  );
+}
+
+/** Returns `{ appliedPreset, setPreviewPreset }`. A preview is never stored. */
+export function useAppliedPreset() {
+  return useContext(AppliedPresetContext);
 }
 
 /** Returns `{ colors, isDark, reduceMotion, isMuted }`. */

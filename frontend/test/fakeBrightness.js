@@ -1,3 +1,12 @@
-export function createFakeBrightness() {
-  return {};
+/** A screen whose current brightness is `level`. */
+export function createFakeBrightness(systemLevel = 0.8) {
+  const brightness = {
+    level: systemLevel,
+    getLevel: async () => brightness.level,
+    async setLevel(level) {
+      brightness.level = level;
+    },
+    restoreLevel: () => brightness.setLevel(systemLevel),
+  };
+  return brightness;
 }

@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../styles/tokens';
+import { ActivePresetBar } from '../sensory/ActivePresetBar';
 
-/** A header's row, below the status bar. */
-export function HeaderBar({ children }) {
+/** A header's row, below the status bar. While a sensory preset is on, its exit is above the row. */
+export function HeaderBar({ hasPresetBar = true, children }) {
   const { top } = useSafeAreaInsets();
-  return <View style={[styles.bar, { paddingTop: top + SPACING.gap }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { paddingTop: top + SPACING.gap }]}>
+      {hasPresetBar && <ActivePresetBar />}
+      <View style={styles.row}>{children}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.page,
-    paddingBottom: SPACING.gap,
-  },
+  bar: { gap: SPACING.small, paddingHorizontal: SPACING.page, paddingBottom: SPACING.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
 });

@@ -10,6 +10,7 @@ import { SupportButton } from './SupportButton';
 /**
  * The header of a stacked page.
  * @param exit 'back', 'close' or 'none'
+ * @param hasPresetBar false on a page that has its own exit from the sensory preset
  * @param children replaces the title text
  */
 export function PageHeader({
@@ -18,13 +19,14 @@ export function PageHeader({
   onExit,
   variant,
   hasSupportButton = true,
+  hasPresetBar,
   actions,
   children,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <HeaderBar>
+    <HeaderBar hasPresetBar={hasPresetBar}>
       {exit !== 'none' && (
         <IconButton
           icon={exit === 'close' ? 'close' : 'arrow-left'}

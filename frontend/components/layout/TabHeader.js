@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SensoryIconButton } from '../sensory/SensoryButton';
 import { Text } from '../Text';
 import { HeaderBar } from './HeaderBar';
 import { SupportButton } from './SupportButton';
@@ -17,6 +18,7 @@ export function TabHeader({ title, subtitle }) {
           {title}
         </Text>
       </View>
+      <SensoryIconButton />
       <SupportButton />
     </HeaderBar>
   );

@@ -1,1 +1,5 @@
-export const DECIDE_SCREENS = {};
+export const DECIDE_SCREENS = {
+  Decide: () => require('../../pages/Decide/DecidePage').DecidePage,
+  Decision: () => require('../../pages/Decide/DecisionPage').DecisionPage,
+  SpinnerEditor: () => require('../../pages/Decide/SpinnerEditorPage').SpinnerEditorPage,
+};

@@ -1,1 +1,5 @@
-export const SENSORY_SCREENS = {};
+export const SENSORY_SCREENS = {
+  SensoryEpisodes: () => require('../../pages/Sensory/SensoryPage').SensoryPage,
+  QuietScreen: () => require('../../pages/Sensory/QuietScreenPage').QuietScreenPage,
+  PresetEditor: () => require('../../pages/Sensory/PresetEditorPage').PresetEditorPage,
+};

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ListCard } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Page } from '../../components/layout/Page';
+import { SyncNotice } from '../../components/SyncNotice';
+import { Text } from '../../components/Text';
+import { getLabelLayout } from '../../domain/spinners';
+import { SPACING } from '../../styles/tokens';
+import { useSpin } from './useSpin';
+import { Wheel, getSliceTone } from './Wheel';
+
+const MAX_WHEEL_SIZE = 320;
+const MIN_WHEEL_SIZE = 180;
+// The height of everything else on the page, down to the result.
+const RESERVED_HEIGHT = 470;
+// Labels on the wheel have a fixed size, so a small wheel or large text gets the numbered list.
+const MIN_LABELLED_WHEEL_SIZE = 250;
+const MAX_LABELLED_FONT_SCALE = 1.3;
+const LARGE_TEXT_MAX_LENGTH = 24;
+
+function getHeadingVariant(text) {
+  return text.length > LARGE_TEXT_MAX_LENGTH ? 'section' : 'title';
+}
+
+function OptionLegend({ options }) {
+  return (
+    <ListCard>
+      {options.map((option, index) => (
+        <View key={index} accessible style={styles.legendRow}>
+          <Chip label={index + 1} tone={getSliceTone(index, options.length)} />
+          <Text style={styles.legendText}>{option}</Text>
+        </View>
+      ))}
+    </ListCard>
+  );
+}
+
+/** One spinner: its wheel, its result and its actions. */
+export function SpinnerView({ header, spinner, onOpenList }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, height, fontScale } = useWindowDimensions();
+  const { spinWheel, isSpinning, ...wheelState } = useSpin(spinner);
+  const { name, options } = spinner;
+  const result = options[wheelState.resultIndex];
+  const size = Math.max(
+    MIN_WHEEL_SIZE,
+    Math.min(MAX_WHEEL_SIZE, width - 2 * SPACING.page, height - RESERVED_HEIGHT),
+  );
+  const hasRoomForLabels = size >= MIN_LABELLED_WHEEL_SIZE && fontScale <= MAX_LABELLED_FONT_SCALE;
+  const labelLayout = hasRoomForLabels ? getLabelLayout(options) : 'numbered';
+
+  return (
+    <Page
+      header={header}
+      footer={
+        <>
+          <Button
+            label={t(result ? 'spinner.spinAgain' : 'spinner.spin')}
+            disabled={isSpinning}
+            onPress={spinWheel}
+          />
+          <ButtonRow>
+            <Button
+              variant="quiet"
+              label={t('spinner.edit')}
+              onPress={() => navigation.navigate('SpinnerEditor', { spinnerId: spinner.id })}
+            />
+            <Button variant="quiet" label={t('spinner.list')} onPress={onOpenList} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Text variant={getHeadingVariant(name)} align="center" style={styles.name}>
+        {name}
+      </Text>
+      <Wheel
+        label={t('spinner.wheelLabel', { options: options.join(', ') })}
+        options={options}
+        labelLayout={labelLayout}
+        size={size}
+        {...wheelState}
+      />
+      <View style={styles.result}>
+        {result ? (
+          <>
+            <Text variant="secondary">{t('spinner.result')}</Text>
+            <Text variant={getHeadingVariant(result)} align="center" style={styles.resultText}>
+              {result}
+            </Text>
+          </>
+        ) : (
+          <Text variant="secondary" align="center">
+            {t(isSpinning ? 'spinner.spinning' : 'spinner.fairness')}
+          </Text>
+        )}
+      </View>
+      {labelLayout === 'numbered' && <OptionLegend options={options} />}
+      <SyncNotice />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { marginTop: SPACING.tiny },
+  result: { alignItems: 'center', minHeight: 54 },
+  resultText: { alignSelf: 'stretch' },
+  legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: SPACING.gap },
+  legendText: { flex: 1 },
+});
