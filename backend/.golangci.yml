@@ -15,6 +15,7 @@ linters:
                 pkg: evenkeel/backend/internal/testserver,
                 desc: production code must not import test helpers,
               }
+            - { pkg: evenkeel/backend/internal/apiclient/apitest, desc: only tests may import it }
         routes:
           files: ['**/internal/routes/**', '!$test']
           deny:

@@ -47,13 +47,14 @@ func runServer(logger *slog.Logger) error {
 		return err
 	}
 	options := app.Options{
-		DatabasePath: config.DatabasePath,
-		Secret:       []byte(developmentSecret),
-		PublicURL:    cmp.Or(config.PublicURL, "http://"+config.HTTPAddress),
-		TermsURL:     config.TermsURL,
-		PrivacyURL:   config.PrivacyURL,
-		Logger:       logger,
-		GenerateCode: logins.generateCode,
+		DatabasePath:  config.DatabasePath,
+		RevocationLog: fakes.DiscardedRevocations{},
+		Secret:        []byte(developmentSecret),
+		PublicURL:     cmp.Or(config.PublicURL, "http://"+config.HTTPAddress),
+		TermsURL:      config.TermsURL,
+		PrivacyURL:    config.PrivacyURL,
+		Logger:        logger,
+		GenerateCode:  logins.generateCode,
 	}
 	systems := fakes.NewSystems(os.Stdout)
 	systems.AddTo(&options)

@@ -1,4 +1,4 @@
-// Command server runs the production Evenkeel API.
+// Command server runs the production Evenkeel API, and backs up and restores its database.
 package main
 
 import (
@@ -13,27 +13,54 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"evenkeel/backend/internal/app"
+	"evenkeel/backend/internal/backup"
 	"evenkeel/backend/internal/config"
+	"evenkeel/backend/internal/revocations"
 	"evenkeel/backend/internal/routes"
 	"evenkeel/backend/internal/services"
 )
 
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	if err := runServer(logger); err != nil {
-		logger.Error("server stopped", "error", err)
+	if err := runCommand(logger, os.Args[1:]); err != nil {
+		logger.Error("command failed", "error", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(logger *slog.Logger) error {
+func runCommand(logger *slog.Logger, arguments []string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	storage, err := env.ParseAs[config.Storage]()
+	switch {
+	case err != nil:
+		return err
+	case len(arguments) == 0:
+		return runServer(ctx, logger)
+	case len(arguments) == 2 && arguments[0] == "backup":
+		backupPath, err := backup.Create(storage.DatabasePath, arguments[1], time.Now())
+		if err == nil {
+			logger.Info("backup created", "path", backupPath)
+		}
+		return err
+	case len(arguments) == 2 && arguments[0] == "restore":
+		return backup.Restore(ctx, arguments[1], storage)
+	default:
+		return errors.New("usage: server | server backup DIRECTORY | server restore BACKUP_FILE")
+	}
+}
+
+func runServer(ctx context.Context, logger *slog.Logger) error {
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
 	}
+	revocationLog, err := revocations.Open(settings.RevocationLogPath)
+	if err != nil {
+		return err
+	}
 	options := app.Options{
+		RevocationLog:  revocationLog,
 		DatabasePath:   settings.DatabasePath,
 		Secret:         []byte(settings.JWTSecret),
 		PublicURL:      settings.PublicURL,

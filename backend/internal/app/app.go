@@ -18,7 +18,11 @@ import (
 
 // Options are the settings and outside systems that an entry point hands in.
 type Options struct {
-	DatabasePath   string
+	DatabasePath string
+	// RevocationLog is where deletions and withdrawn consent are recorded for a later restore.
+	RevocationLog services.RevocationLog
+	// MaxRecordCount defaults to services.DefaultMaxRecordCount.
+	MaxRecordCount int64
 	Secret         []byte
 	PublicURL      string
 	TermsURL       *string

@@ -1,6 +1,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 
 	"evenkeel/backend/api"
@@ -21,10 +22,10 @@ func (a *App) wireServices(ctx context.Context, options Options) error {
 		Secret: options.Secret, Now: now, GenerateCode: options.GenerateCode,
 	}
 	links := services.InviteLinks{PublicURL: options.PublicURL, Secret: options.Secret}
-	invites := &services.Invites{Database: db, Sockets: a.hub, Links: links, Now: now, StartDelivery: a.deliveryWorker.signal}
+	invites := &services.Invites{Database: db, Sockets: a.hub, Links: links, Revocations: options.RevocationLog, Now: now, StartDelivery: a.deliveryWorker.signal}
 	notifier := &services.Notifier{Database: db, Links: links, Mailer: options.Mailer, SMSSender: options.SMSSender, PushSenders: options.PushSenders}
 	delivery := &services.InviteDelivery{Invites: invites, Notifier: notifier, Logger: logger}
-	writer := &services.RecordWriter{Invites: invites}
+	writer := &services.RecordWriter{Invites: invites, MaxRecordCount: cmp.Or(options.MaxRecordCount, services.DefaultMaxRecordCount)}
 	subscriptions := &services.Subscriptions{Database: db, Stores: options.Stores, Logger: logger, Now: now}
 	files := &services.StoredFiles{Database: db, Store: options.ObjectStore, Now: now}
 	deletion := &services.AccountDeletion{Database: db, SignIn: signIn, Invites: invites, Files: files, Sockets: a.hub, Logger: logger, Now: now}

@@ -22,10 +22,16 @@ const (
 	minSecretDistinctByteCount = 10
 )
 
+// Storage holds the settings that the backup and restore commands share with the server.
+type Storage struct {
+	DatabasePath      string `env:"DATABASE_PATH" envDefault:"evenkeel.db"`
+	RevocationLogPath string `env:"REVOCATION_LOG_PATH" envDefault:"revocations.jsonl"`
+}
+
 // Config holds every setting. docs/deployment.md describes them.
 type Config struct {
-	HTTPAddress    string   `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
-	DatabasePath   string   `env:"DATABASE_PATH" envDefault:"evenkeel.db"`
+	HTTPAddress string `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	Storage
 	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`

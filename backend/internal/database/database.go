@@ -22,7 +22,7 @@ const InMemoryPath = ":memory:"
 
 const (
 	// synchronous=FULL makes an acknowledged commit survive a power loss.
-	connectionOptions = "?_journal_mode=WAL&_synchronous=FULL&_busy_timeout=5000&_foreign_keys=on&_secure_delete=on"
+	connectionOptions = "?_journal_mode=WAL&_synchronous=FULL&_busy_timeout=5000&_foreign_keys=on&_secure_delete=on&_stmt_cache_size=32"
 	readerCount       = 4
 )
 
@@ -30,6 +30,7 @@ const (
 type Database struct {
 	writer *gorm.DB
 	reader *gorm.DB
+	writes *writeQueue
 }
 
 // Queries runs statements on a reader, or within a write transaction.
@@ -44,45 +45,28 @@ func Open(ctx context.Context, path string) (*Database, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open database path=%s: %w", path, err)
 	}
+	// A checkpoint every 32 MiB of log, instead of 4, copies a page that several commits changed only once.
+	if err := writer.Exec("PRAGMA wal_autocheckpoint = 8192").Error; err != nil {
+		return nil, fmt.Errorf("configure database path=%s: %w", path, err)
+	}
 	if err := applyMigrations(ctx, writer); err != nil {
 		return nil, fmt.Errorf("migrate database path=%s: %w", path, err)
 	}
 	if path == InMemoryPath {
 		// An in-memory database is private to its connection.
-		return &Database{writer: writer, reader: writer}, nil
+		return &Database{writer: writer, reader: writer, writes: newWriteQueue()}, nil
 	}
 	reader, err := openPool(path+connectionOptions+"&_query_only=on", readerCount)
 	if err != nil {
 		return nil, fmt.Errorf("open readers path=%s: %w", path, err)
 	}
-	return &Database{writer: writer, reader: reader}, nil
+	return &Database{writer: writer, reader: reader, writes: newWriteQueue()}, nil
 }
 
 // Read returns queries that see committed data. Do not call it inside Write.
 func (d *Database) Read(ctx context.Context) *Queries {
-	return &Queries{db: d.reader.WithContext(ctx)}
-}
-
-// Write runs operation in a transaction, which is durable when Write returns nil.
-func (d *Database) Write(ctx context.Context, operation func(queries *Queries) error) error {
-	queries := &Queries{}
-	// Cancellation would discard the connection, and with it an in-memory database.
-	err := d.writer.WithContext(context.WithoutCancel(ctx)).Transaction(func(transaction *gorm.DB) error {
-		queries.db = transaction
-		return operation(queries)
-	})
-	if err != nil {
-		return err
-	}
-	for _, callback := range queries.commitCallbacks {
-		callback()
-	}
-	return nil
-}
-
-// AfterCommit runs callback once the transaction of Write has committed, and never if it rolls back.
-func (q *Queries) AfterCommit(callback func()) {
-	q.commitCallbacks = append(q.commitCallbacks, callback)
+	// With a cancellable context the driver starts a goroutine for each row.
+	return &Queries{db: d.reader.WithContext(context.WithoutCancel(ctx))}
 }
 
 // TruncateLog empties the write-ahead log, which otherwise keeps deleted text. A reader in progress
@@ -101,6 +85,11 @@ func (q *Queries) GetEpoch() (string, error) {
 	var epoch string
 	err := q.db.Raw("SELECT value FROM database_epoch").Scan(&epoch).Error
 	return epoch, err
+}
+
+// ReplaceEpoch invalidates every cursor that this database has issued.
+func (q *Queries) ReplaceEpoch() error {
+	return q.db.Exec("UPDATE database_epoch SET value = lower(hex(randomblob(8)))").Error
 }
 
 func openPool(dataSourceName string, connectionCount int) (*gorm.DB, error) {

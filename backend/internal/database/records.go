@@ -1,6 +1,7 @@
 package database
 
 import (
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"evenkeel/backend/api"
@@ -9,6 +10,18 @@ import (
 
 // recordInsertBatchSize keeps a statement below SQLite's limit of 32,766 variables.
 const recordInsertBatchSize = 500
+
+// PageLimit ends a page at RecordCount records, or with the record that takes its data past ByteCount.
+type PageLimit struct {
+	RecordCount int
+	ByteCount   int
+}
+
+// Page is a run of records in sequence order.
+type Page struct {
+	Records []models.Record
+	HasMore bool
+}
 
 // FindRecord returns the record or its tombstone, or nil when neither exists.
 func (q *Queries) FindRecord(userID string, key models.RecordKey) (*models.Record, error) {
@@ -57,19 +70,44 @@ func (q *Queries) SaveRecords(userID string, records []*models.Record) error {
 	return q.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(records, recordInsertBatchSize).Error
 }
 
-// ListChanges returns up to limit records and tombstones after afterSequence, in sequence order.
-func (q *Queries) ListChanges(userID string, afterSequence int64, limit int) ([]models.Record, error) {
-	var records []models.Record
-	err := q.db.Where("user_id = ? AND sequence > ?", userID, afterSequence).Order("sequence").Limit(limit).Find(&records).Error
-	return records, err
+// CountRecords returns the number of the account's records and tombstones.
+func (q *Queries) CountRecords(userID string) (int64, error) {
+	var recordCount int64
+	err := q.db.Model(&models.Record{}).Where("user_id = ?", userID).Count(&recordCount).Error
+	return recordCount, err
 }
 
-// ListLiveRecords returns up to limit records of recordType after afterSequence, without tombstones.
-func (q *Queries) ListLiveRecords(userID string, recordType api.RecordType, afterSequence int64, limit int) ([]models.Record, error) {
-	var records []models.Record
-	err := q.db.Where("user_id = ? AND sequence > ? AND type = ? AND NOT deleted", userID, afterSequence, recordType).
-		Order("sequence").Limit(limit).Find(&records).Error
-	return records, err
+// ListChanges returns the records and tombstones after afterSequence.
+func (q *Queries) ListChanges(userID string, afterSequence int64, limit PageLimit) (Page, error) {
+	return readPage(q.db.Where("user_id = ? AND sequence > ?", userID, afterSequence), limit)
+}
+
+// ListLiveRecords returns the records of recordType after afterSequence, without tombstones.
+func (q *Queries) ListLiveRecords(userID string, recordType api.RecordType, afterSequence int64, limit PageLimit) (Page, error) {
+	return readPage(q.db.Where("user_id = ? AND sequence > ? AND type = ? AND NOT deleted", userID, afterSequence, recordType), limit)
+}
+
+// readPage reads row by row, so that memory use is bounded by limit. It leaves UserID empty.
+func readPage(query *gorm.DB, limit PageLimit) (Page, error) {
+	var page Page
+	rows, err := query.Table("records").Select("type, id, sequence, updated_at_ms, deleted, data").Order("sequence").Rows()
+	if err != nil {
+		return page, err
+	}
+	defer rows.Close()
+	byteCount := 0
+	for rows.Next() {
+		if page.HasMore = len(page.Records) == limit.RecordCount || byteCount > limit.ByteCount; page.HasMore {
+			break
+		}
+		var record models.Record
+		if err := rows.Scan(&record.Type, &record.ID, &record.Sequence, &record.UpdatedAtMs, &record.Deleted, &record.Data); err != nil {
+			return page, err
+		}
+		byteCount += len(record.Data)
+		page.Records = append(page.Records, record)
+	}
+	return page, rows.Err()
 }
 
 // ListAllLiveRecords returns every record of userID except tombstones, ordered by type and id.

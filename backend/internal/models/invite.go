@@ -53,3 +53,9 @@ type Device struct {
 	Platform  api.Platform
 	Token     string
 }
+
+// RestoredDecline is a decline that happened after the backup that this database was restored from.
+type RestoredDecline struct {
+	ConsentKey string `gorm:"primaryKey"`
+	InviteID   string
+}

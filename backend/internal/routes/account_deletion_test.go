@@ -19,12 +19,12 @@ func deleteAccount(t *testing.T, member *testserver.Member) {
 	require.Equal(t, http.StatusNoContent, member.Send(http.MethodDelete, "/account", nil).Status)
 }
 
-// countRowsByTable covers every table except those that exist before any account does.
+// countRowsByTable covers every table except those that no account writes to.
 func countRowsByTable(t *testing.T, server *testserver.Server) map[string]int {
 	db, err := sql.Open("sqlite3", server.Options.DatabasePath)
 	require.NoError(t, err)
 	defer db.Close()
-	tables, err := db.Query("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT IN ('database_epoch', 'goose_db_version', 'sqlite_sequence')")
+	tables, err := db.Query("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT IN ('database_epoch', 'goose_db_version', 'restored_declines', 'sqlite_sequence')")
 	require.NoError(t, err)
 	defer tables.Close()
 	rowCounts := map[string]int{}

@@ -18,21 +18,25 @@ const (
 	maxRecordBodyBytes = 8 << 20
 )
 
+// readJSON returns the body and its decoded value, validated against the OpenAPI schema schemaName.
+func readJSON(c *gin.Context, schemaName string, maxBytes int64) (content []byte, value any, err error) {
+	content, err = readBytes(c, maxBytes, newBodyTooLargeError(maxBytes))
+	if err != nil {
+		return nil, nil, err
+	}
+	if err := json.Unmarshal(content, &value); err != nil {
+		return nil, nil, models.NewError(models.KindInvalid, "invalid_request", "body is not valid JSON: %v", err)
+	}
+	return content, value, validateBody(schemaName, value)
+}
+
 // readBody decodes the JSON body and validates it against the OpenAPI schema schemaName.
 func readBody[Body any](c *gin.Context, schemaName string, maxBytes int64) (Body, error) {
 	var body Body
-	content, err := readBytes(c, maxBytes, newBodyTooLargeError(maxBytes))
-	if err != nil {
-		return body, err
+	content, _, err := readJSON(c, schemaName, maxBytes)
+	if err == nil {
+		err = json.Unmarshal(content, &body)
 	}
-	var value any
-	if err := json.Unmarshal(content, &value); err != nil {
-		return body, models.NewError(models.KindInvalid, "invalid_request", "body is not valid JSON: %v", err)
-	}
-	if err := validateBody(schemaName, value); err != nil {
-		return body, err
-	}
-	err = json.Unmarshal(content, &body)
 	return body, err
 }
 

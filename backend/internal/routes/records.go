@@ -11,7 +11,7 @@ import (
 
 func addRecordRoutes(member gin.IRouter, records *services.Records) {
 	member.POST("/sync", handle(func(c *gin.Context) error {
-		body, err := readBody[api.SyncRequest](c, "SyncRequest", maxRecordBodyBytes)
+		body, err := readSyncRequest(c)
 		if err != nil {
 			return err
 		}
@@ -43,6 +43,24 @@ func addRecordRoutes(member gin.IRouter, records *services.Records) {
 		record, err := records.Put(c.Request.Context(), getUserID(c), getRecordKey(c), body)
 		return respond(c, record, err)
 	}))
+}
+
+// readSyncRequest reuses the value that was validated, because decoding dominates the cost of a batch.
+func readSyncRequest(c *gin.Context) (api.SyncRequest, error) {
+	var request api.SyncRequest
+	_, value, err := readJSON(c, "SyncRequest", maxRecordBodyBytes)
+	if err != nil {
+		return request, err
+	}
+	// The schema guarantees these types.
+	body := value.(map[string]any)
+	if cursor, hasCursor := body["cursor"].(string); hasCursor {
+		request.Cursor = &cursor
+	}
+	for _, record := range body["records"].([]any) {
+		request.Records = append(request.Records, record.(map[string]any))
+	}
+	return request, nil
 }
 
 func validateRecordType(c *gin.Context) error {

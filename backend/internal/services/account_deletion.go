@@ -7,6 +7,7 @@ import (
 
 	"evenkeel/backend/internal/database"
 	"evenkeel/backend/internal/models"
+	"evenkeel/backend/internal/revocations"
 )
 
 // fileCleanupDelay exceeds storeTimeout, so that the cleanup also finds an upload that was in flight.
@@ -31,13 +32,10 @@ func (d *AccountDeletion) Delete(ctx context.Context, userID string) error {
 		if err != nil || account == nil {
 			return err
 		}
-		if err := d.revokeInvites(queries, account); err != nil {
+		if err := d.Invites.Revocations.Append(revocations.Entry{Kind: revocations.AccountDeleted, ID: deleted.IDHash}); err != nil {
 			return err
 		}
-		if err := queries.DeleteSignInCodesByEmail(d.SignIn.hashEmail(account.Email)); err != nil {
-			return err
-		}
-		if err := queries.DeleteAccount(account); err != nil {
+		if err := d.deleteRows(queries, account); err != nil {
 			return err
 		}
 		return queries.SaveDeletedAccount(deleted)
@@ -68,6 +66,16 @@ func (d *AccountDeletion) CleanUpFiles(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+func (d *AccountDeletion) deleteRows(queries *database.Queries, account *models.Account) error {
+	if err := d.revokeInvites(queries, account); err != nil {
+		return err
+	}
+	if err := queries.DeleteSignInCodesByEmail(d.SignIn.hashEmail(account.Email)); err != nil {
+		return err
+	}
+	return queries.DeleteAccount(account)
 }
 
 // revokeInvites ends the invites in both directions. A declined one keeps blocking its member.

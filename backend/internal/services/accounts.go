@@ -12,12 +12,29 @@ import (
 	"evenkeel/backend/internal/models"
 )
 
-func findOrCreateAccount(queries *database.Queries, email string, now time.Time) (*models.Account, error) {
+// createUserID derives the id from email, skipping ids of deleted accounts. An account that a restored
+// backup lacks therefore gets its id back at the next sign-in, and its phone can upload its records.
+func createUserID(queries *database.Queries, secret []byte, email string) (string, error) {
+	for generation := 0; ; generation++ {
+		seed := computeKeyedHash(secret, "userID", fmt.Sprintf("%s %d", email, generation))
+		userID := uuid.NewSHA1(uuid.Nil, []byte(seed)).String()
+		deletedAccount, err := queries.FindDeletedAccount(computeDigest(userID))
+		if err != nil || deletedAccount == nil {
+			return userID, err
+		}
+	}
+}
+
+func findOrCreateAccount(queries *database.Queries, secret []byte, email string, now time.Time) (*models.Account, error) {
 	account, err := queries.FindAccountByEmail(email)
 	if err != nil || account != nil {
 		return account, err
 	}
-	account = &models.Account{ID: uuid.NewString(), Email: email, CreatedAtMs: now.UnixMilli()}
+	userID, err := createUserID(queries, secret, email)
+	if err != nil {
+		return nil, err
+	}
+	account = &models.Account{ID: userID, Email: email, CreatedAtMs: now.UnixMilli()}
 	if err := queries.CreateAccount(account); err != nil {
 		return nil, err
 	}

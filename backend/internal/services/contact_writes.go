@@ -8,6 +8,7 @@ import (
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/database"
 	"evenkeel/backend/internal/models"
+	"evenkeel/backend/internal/revocations"
 	"evenkeel/backend/internal/schema"
 )
 
@@ -91,6 +92,9 @@ func (i *Invites) detachInvite(queries *database.Queries, invite *models.Invite)
 	}
 	i.publishUpdate(queries, invite)
 	if invite.State != stateDeclined {
+		if err := i.Revocations.Append(revocations.Entry{Kind: revocations.InviteRevoked, ID: invite.ID}); err != nil {
+			return err
+		}
 		return queries.DeleteInvite(invite)
 	}
 	invite.ContactID = nil
@@ -112,7 +116,10 @@ func findDeclinedInvite(queries *database.Queries, invite *models.Invite) (*mode
 	if existing != nil && existing.ContactID != nil {
 		return nil, models.NewError(models.KindInvalid, "duplicate_contact", "data.address: another contact has this address")
 	}
-	return existing, err
+	if err != nil || existing != nil {
+		return existing, err
+	}
+	return takeRestoredDecline(queries, invite)
 }
 
 func checkContactCount(queries *database.Queries, userID string) error {

@@ -28,10 +28,11 @@ var (
 
 // Invites holds the member's side of an invite, and keeps the contact record in step with it.
 type Invites struct {
-	Database *database.Database
-	Sockets  Sockets
-	Links    InviteLinks
-	Now      func() time.Time
+	Database    *database.Database
+	Sockets     Sockets
+	Links       InviteLinks
+	Revocations RevocationLog
+	Now         func() time.Time
 	// StartDelivery makes due notifications go out before the next sweep. It must not block.
 	StartDelivery func()
 }

@@ -76,6 +76,7 @@ func (r *ReceivedInvites) Claim(ctx context.Context, userID, token string) (*api
 // Respond applies the contact's decision. Repeating a decision changes nothing.
 func (r *ReceivedInvites) Respond(ctx context.Context, credential InviteCredential, action api.InviteAction) (*api.ReceivedInvite, error) {
 	return r.update(ctx, credential, func(_ *database.Queries, access inviteAccess) error {
+		previousState := access.State
 		switch {
 		case action != api.InviteActionAccept:
 			access.State = stateDeclined
@@ -88,7 +89,7 @@ func (r *ReceivedInvites) Respond(ctx context.Context, credential InviteCredenti
 		if access.QueuedUntilMs != nil || hasDelivery(access.Invite, api.InviteDeliverySending) {
 			access.Delivery, access.QueuedUntilMs = nil, nil
 		}
-		return nil
+		return r.Invites.logConsentChange(access.Invite, previousState)
 	})
 }
 

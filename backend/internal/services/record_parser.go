@@ -2,14 +2,42 @@ package services
 
 import (
 	"encoding/json"
+	"fmt"
 	"time"
+
+	"github.com/sourcegraph/conc/iter"
 
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/models"
 	"evenkeel/backend/internal/schema"
 )
 
-const maxClockSkew = 5 * time.Minute
+const (
+	maxClockSkew = 5 * time.Minute
+	// Data may hold fields that the schema does not know, so its size and depth have limits of their own.
+	maxDataBytes = 512 << 10
+	maxDataDepth = 8
+)
+
+// parseBatch validates inputs in parallel, and returns the valid records in their order.
+func parseBatch(userID string, inputs []api.UnvalidatedRecord, now time.Time) ([]*models.Record, []api.Rejection) {
+	records, errorsByIndex := make([]*models.Record, len(inputs)), make([]*models.Error, len(inputs))
+	iter.ForEachIdx(inputs, func(index int, input *api.UnvalidatedRecord) {
+		records[index], errorsByIndex[index] = parseRecord(userID, *input, now, sourceSync)
+	})
+	var validRecords []*models.Record
+	rejections := []api.Rejection{}
+	for index, err := range errorsByIndex {
+		if err == nil {
+			validRecords = append(validRecords, records[index])
+			continue
+		}
+		recordType, _ := inputs[index]["type"].(string)
+		recordID, _ := inputs[index]["id"].(string)
+		rejections = append(rejections, api.Rejection{Type: recordType, ID: recordID, Code: err.Code, Message: err.Message})
+	}
+	return validRecords, rejections
+}
 
 // parseRecord validates one record of a client's write. The result holds no server-owned fields.
 func parseRecord(userID string, input api.UnvalidatedRecord, now time.Time, source writeSource) (*models.Record, *models.Error) {
@@ -50,6 +78,9 @@ func encodeClientData(rule schema.RecordRule, data map[string]any) ([]byte, *mod
 	for _, fieldName := range rule.ServerFields {
 		delete(data, fieldName)
 	}
+	if getDepth(data) > maxDataDepth {
+		return nil, newInvalidRecordError(fmt.Sprintf("data: nesting exceeds %d levels", maxDataDepth))
+	}
 	if err := schema.Validate(rule.SchemaName, "data", data); err != nil {
 		return nil, newInvalidRecordError(err.Error())
 	}
@@ -57,7 +88,26 @@ func encodeClientData(rule schema.RecordRule, data map[string]any) ([]byte, *mod
 	if err != nil {
 		return nil, newInvalidRecordError("data: " + err.Error())
 	}
+	if len(encodedData) > maxDataBytes {
+		return nil, newInvalidRecordError(fmt.Sprintf("data: size exceeds %d bytes", maxDataBytes))
+	}
 	return encodedData, nil
+}
+
+// getDepth returns the nesting depth of a decoded JSON value, which is 0 for a scalar.
+func getDepth(value any) int {
+	depth := 0
+	switch container := value.(type) {
+	case map[string]any:
+		for _, child := range container {
+			depth = max(depth, 1+getDepth(child))
+		}
+	case []any:
+		for _, child := range container {
+			depth = max(depth, 1+getDepth(child))
+		}
+	}
+	return depth
 }
 
 func newInvalidRecordError(message string) *models.Error {

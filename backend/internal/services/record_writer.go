@@ -10,9 +10,14 @@ import (
 	"evenkeel/backend/internal/schema"
 )
 
+// DefaultMaxRecordCount is about 15 times what five years of daily use produce.
+const DefaultMaxRecordCount = 500_000
+
 // RecordWriter is the write path that sync, PUT and restore share.
 type RecordWriter struct {
 	Invites *Invites
+	// MaxRecordCount limits an account's records and tombstones. Existing ones can always be changed.
+	MaxRecordCount int64
 }
 
 // writeResult says what became of each record of a batch.
@@ -38,6 +43,10 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 	if err != nil {
 		return result, err
 	}
+	freeCount, err := w.countFreeSlots(queries, userID, len(incomingRecords))
+	if err != nil {
+		return result, err
+	}
 	var acceptedRecords []*models.Record
 	for _, incoming := range sortTombstonesFirst(incomingRecords) {
 		stored := storedRecords[incoming.Key()]
@@ -45,9 +54,15 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 			result.storedWinners = append(result.storedWinners, stored)
 			continue
 		}
-		if incoming.Type == api.RecordTypeContact {
+		switch {
+		case stored == nil && freeCount <= 0:
+			err = models.NewError(models.KindInvalid, "record_limit", "an account is limited to %d records", w.MaxRecordCount)
+			if source == sourceRestore {
+				return result, err
+			}
+		case incoming.Type == api.RecordTypeContact:
 			err = w.Invites.applyContactWrite(queries, userID, incoming, source)
-		} else {
+		default:
 			err = copyServerFields(stored, incoming)
 		}
 		if refusal, isRefusal := errors.AsType[*models.Error](err); isRefusal {
@@ -57,6 +72,9 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 		if err != nil {
 			return result, err
 		}
+		if stored == nil {
+			freeCount--
+		}
 		storedRecords[incoming.Key()] = incoming
 		acceptedRecords = append(acceptedRecords, incoming)
 	}
@@ -65,6 +83,17 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 		return result, err
 	}
 	return result, deleteOrphanedReplies(queries, userID, acceptedRecords)
+}
+
+// countFreeSlots returns how many records the account can add. The result is exact when it is below neededCount.
+func (w *RecordWriter) countFreeSlots(queries *database.Queries, userID string, neededCount int) (int64, error) {
+	// The last sequence is an upper bound of the record count, and unlike the count it needs no scan.
+	lastSequence, err := queries.GetLastSequence(userID)
+	if err != nil || w.MaxRecordCount-lastSequence >= int64(neededCount) {
+		return w.MaxRecordCount - lastSequence, err
+	}
+	recordCount, err := queries.CountRecords(userID)
+	return w.MaxRecordCount - recordCount, err
 }
 
 func getRecordKeys(records []*models.Record) []models.RecordKey {

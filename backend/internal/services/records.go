@@ -9,7 +9,7 @@ import (
 	"evenkeel/backend/internal/models"
 )
 
-const pageSize = 1000
+var pageLimit = database.PageLimit{RecordCount: 1000, ByteCount: 4 << 20}
 
 // Records reads and writes a member's records. Sync and Put share one write path.
 type Records struct {
@@ -29,13 +29,14 @@ func (r *Records) Sync(ctx context.Context, userID string, request api.SyncReque
 	if err != nil {
 		return nil, err
 	}
-	// Winners and changes together stay within pageSize.
-	limit := pageSize - len(storedWinners)
-	changes, err := r.Database.Read(ctx).ListChanges(userID, afterSequence, limit+1)
+	// Winners and changes together stay within pageLimit.RecordCount.
+	limit := pageLimit
+	limit.RecordCount -= len(storedWinners)
+	changes, err := r.Database.Read(ctx).ListChanges(userID, afterSequence, limit)
 	if err != nil {
 		return nil, err
 	}
-	page := r.buildPage(changes, afterSequence, limit)
+	page := r.buildPage(changes, afterSequence)
 	return &api.SyncResponse{
 		Cursor:     page.Cursor,
 		HasMore:    page.HasMore,
@@ -52,11 +53,11 @@ func (r *Records) List(ctx context.Context, userID string, recordType api.Record
 	if err != nil {
 		return nil, err
 	}
-	records, err := queries.ListLiveRecords(userID, recordType, afterSequence, pageSize+1)
+	records, err := queries.ListLiveRecords(userID, recordType, afterSequence, pageLimit)
 	if err != nil {
 		return nil, err
 	}
-	return r.buildPage(records, afterSequence, pageSize), nil
+	return r.buildPage(records, afterSequence), nil
 }
 
 // Get returns one live record.
@@ -91,18 +92,7 @@ func (r *Records) Put(ctx context.Context, userID string, key models.RecordKey, 
 }
 
 func (r *Records) write(ctx context.Context, userID string, inputs []api.UnvalidatedRecord) ([]*models.Record, []api.Rejection, error) {
-	rejections := []api.Rejection{}
-	var validRecords []*models.Record
-	for _, input := range inputs {
-		record, rejection := parseRecord(userID, input, r.Now(), sourceSync)
-		if rejection != nil {
-			recordType, _ := input["type"].(string)
-			recordID, _ := input["id"].(string)
-			rejections = append(rejections, api.Rejection{Type: recordType, ID: recordID, Code: rejection.Code, Message: rejection.Message})
-			continue
-		}
-		validRecords = append(validRecords, record)
-	}
+	validRecords, rejections := parseBatch(userID, inputs, r.Now())
 	if len(validRecords) == 0 {
 		return nil, rejections, nil
 	}
@@ -114,12 +104,11 @@ func (r *Records) write(ctx context.Context, userID string, inputs []api.Unvalid
 	return result.storedWinners, append(rejections, result.rejections...), err
 }
 
-// buildPage takes up to limit+1 records; the extra one only sets HasMore.
-func (r *Records) buildPage(records []models.Record, afterSequence int64, limit int) *api.RecordPage {
-	page := &api.RecordPage{HasMore: len(records) > limit, Records: make([]api.Record, min(len(records), limit))}
-	for index := range page.Records {
-		page.Records[index] = records[index].ToAPI()
-		afterSequence = records[index].Sequence
+func (r *Records) buildPage(storedPage database.Page, afterSequence int64) *api.RecordPage {
+	page := &api.RecordPage{HasMore: storedPage.HasMore, Records: make([]api.Record, len(storedPage.Records))}
+	for index, record := range storedPage.Records {
+		page.Records[index] = record.ToAPI()
+		afterSequence = record.Sequence
 	}
 	page.Cursor = formatCursor(r.Epoch, afterSequence)
 	return page

@@ -132,7 +132,7 @@ func (s *SignIn) consumeCode(queries *database.Queries, email, code string) (*mo
 }
 
 func (s *SignIn) startSession(queries *database.Queries, email string) (*api.VerifyResponse, error) {
-	account, err := findOrCreateAccount(queries, email, s.Now())
+	account, err := findOrCreateAccount(queries, s.Secret, email, s.Now())
 	if err != nil {
 		return nil, err
 	}

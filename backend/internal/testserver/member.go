@@ -1,11 +1,8 @@
 package testserver
 
 import (
-	"encoding/json"
 	"net/http"
 	"time"
-
-	"github.com/stretchr/testify/require"
 
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/models"
@@ -40,9 +37,7 @@ func (m *Member) Sync(cursor *string, records ...api.UnvalidatedRecord) api.Sync
 func (m *Member) GetData(recordType api.RecordType, id string) map[string]any {
 	m.server.T.Helper()
 	record := Decode[api.Record](m.Send(http.MethodGet, "/records/"+string(recordType)+"/"+id, nil))
-	var data map[string]any
-	require.NoError(m.server.T, json.Unmarshal(record.Data, &data))
-	return data
+	return requireValidData(m.server.T, record)
 }
 
 // BuildRecord returns a record in its wire format. A nil data gives a tombstone.

@@ -17,14 +17,16 @@ import (
 	"evenkeel/backend/api"
 	"evenkeel/backend/dev/fakes"
 	"evenkeel/backend/internal/app"
+	"evenkeel/backend/internal/revocations"
 	"evenkeel/backend/internal/services"
 )
 
 // Server is the application with its fakes.
 type Server struct {
-	T       testing.TB
-	App     *app.App
-	Options app.Options
+	T                 testing.TB
+	App               *app.App
+	Options           app.Options
+	RevocationLogPath string
 	fakes.Systems
 }
 
@@ -38,13 +40,16 @@ type Response struct {
 
 // New starts a server. Each of configure may change its options.
 func New(t testing.TB, configure ...func(options *app.Options)) *Server {
-	server := &Server{T: t, Systems: fakes.NewSystems(io.Discard)}
+	server := &Server{T: t, Systems: fakes.NewSystems(io.Discard), RevocationLogPath: filepath.Join(t.TempDir(), "revocations.jsonl")}
+	revocationLog, err := revocations.Open(server.RevocationLogPath)
+	require.NoError(t, err)
 	server.Options = app.Options{
-		DatabasePath: filepath.Join(t.TempDir(), "test.db"),
-		Secret:       []byte("test-secret"),
-		Logger:       slog.New(slog.DiscardHandler),
-		PublicURL:    "https://evenkeel.test",
-		GenerateCode: services.GenerateRandomCode,
+		DatabasePath:  filepath.Join(t.TempDir(), "test.db"),
+		RevocationLog: revocationLog,
+		Secret:        []byte("test-secret"),
+		Logger:        slog.New(slog.DiscardHandler),
+		PublicURL:     "https://evenkeel.test",
+		GenerateCode:  services.GenerateRandomCode,
 	}
 	server.AddTo(&server.Options)
 	for _, changeOptions := range configure {
@@ -68,6 +73,7 @@ func (s *Server) start() {
 }
 
 // Send sends body as JSON, or unchanged when it is a string. An empty token sends no credentials.
+// The response must match the OpenAPI document.
 func (s *Server) Send(method, path, token string, body any) Response {
 	s.T.Helper()
 	content, err := json.Marshal(body)
@@ -82,6 +88,7 @@ func (s *Server) Send(method, path, token string, body any) Response {
 	}
 	recorder := httptest.NewRecorder()
 	s.App.Router.ServeHTTP(recorder, request)
+	requireDocumentedResponse(s.T, request, recorder)
 	return Response{Status: recorder.Code, Header: recorder.Header(), Body: recorder.Body.Bytes(), t: s.T}
 }
 
