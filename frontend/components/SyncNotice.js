@@ -7,6 +7,7 @@ import { useSyncState } from '../context/SyncContext';
 import { ListCard } from './Card';
 import { Chip } from './Chip';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 /** Says when something is on this phone only. It shows nothing while sync is keeping up. */
 export function SyncNotice() {
@@ -38,6 +39,7 @@ export function SyncNotice() {
           tone="neutral"
           title={t('sync.rejected', { count: rejectedCount })}
           subtitle={t('sync.rejectedDetail')}
+          onPress={() => navigation.navigate('SyncStatus')}
         />
       </ListCard>
     );
@@ -45,11 +47,15 @@ export function SyncNotice() {
   if (!errorCode || pendingRecords.length === 0) return null;
   return (
     <View aria-live="polite" style={styles.chip}>
-      <Chip icon="cloud-off-outline" label={t('sync.savedLocally')} />
+      <Touchable onPress={() => navigation.navigate('SyncStatus')} style={styles.target}>
+        <Chip icon="cloud-off-outline" label={t('sync.savedLocally')} />
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chip: { alignItems: 'center' },
+  // The target keeps its size without making the notice taller than its chip.
+  target: { justifyContent: 'center', marginVertical: -8 },
 });

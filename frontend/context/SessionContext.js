@@ -5,18 +5,22 @@ import { mergeServerRecord } from '../domain/recordVersions';
 import { RecordStore } from '../storage/RecordStore';
 import { loadSession, removeSession, saveSession } from '../storage/sessionStorage';
 import { useServices } from './ServicesContext';
+import { useRevocationQueue } from './useRevocationQueue';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const SIGNED_OUT = { status: 'signedOut', session: null, store: null };
 
 const SessionContext = createContext(null);
 
-async function restoreAccount({ secureStorage, storage, clock }) {
+async function restoreAccount({ secureStorage, storage, clock }, revocations) {
   const session = await loadSession(secureStorage);
   if (!session) return SIGNED_OUT;
   const store = await RecordStore.open({ storage, clock, userId: session.userId });
+  if (store.getItem('user', session.userId)) return { status: 'signedIn', session, store };
   // The iOS keychain outlives an uninstall, so a session can remain without its records.
-  return store.getItem('user', session.userId) ? { status: 'signedIn', session, store } : SIGNED_OUT;
+  await revocations.add(session.token);
+  await removeSession(secureStorage);
+  return SIGNED_OUT;
 }
 
 /** Owns the signed-in account: its session, its record store and its API client. */
@@ -24,11 +28,14 @@ export function SessionProvider({ children }) {
   const services = useServices();
   const [account, setAccount] = useState({ ...SIGNED_OUT, status: 'loading' });
   const { session, store } = account;
+  const revocations = useRevocationQueue(account);
 
   const reload = useCallback(
     () =>
-      restoreAccount(services).then(setAccount, () => setAccount({ ...SIGNED_OUT, status: 'storageError' })),
-    [services],
+      restoreAccount(services, revocations).then(setAccount, () =>
+        setAccount({ ...SIGNED_OUT, status: 'storageError' }),
+      ),
+    [services, revocations],
   );
   useEffect(() => {
     reload();
@@ -57,6 +64,13 @@ export function SessionProvider({ children }) {
   );
 
   const token = session?.token;
+
+  /** Ends the session on this phone at once, and on the server as soon as it can be reached. */
+  const signOut = useCallback(async () => {
+    await revocations.add(token);
+    await endSession({ keepPending: true });
+  }, [revocations, token, endSession]);
+
   const client = useMemo(() => {
     function handleError(error) {
       if (error.status === 401) updateSession(token, { isExpired: true });
@@ -92,8 +106,8 @@ export function SessionProvider({ children }) {
   }, [services, session, client, updateSession]);
 
   const value = useMemo(
-    () => ({ ...account, client, signIn, endSession, renewIfDue, reload }),
-    [account, client, signIn, endSession, renewIfDue, reload],
+    () => ({ ...account, client, signIn, signOut, endSession, renewIfDue, reload }),
+    [account, client, signIn, signOut, endSession, renewIfDue, reload],
   );
   return <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -1,11 +1,14 @@
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { SNOOZE_MINUTES } from '../domain/reminders';
 import { i18n } from '../locales/i18n';
 import { createResponseEmitter } from './notificationResponses';
 
 const AUDIBLE_CHANNEL_ID = 'reminders';
 const SILENT_CHANNEL_ID = 'silent-reminders';
+// The channelId of the server's FCM messages.
+const CONTACT_CHANNEL_ID = 'contacts';
 const SNOOZE_CATEGORY_ID = 'snoozable';
 
 async function createAndroidChannels() {
@@ -18,10 +21,13 @@ async function createAndroidChannels() {
     name: i18n.t('reminders.silentChannel'),
     importance: Notifications.AndroidImportance.LOW,
   });
+  await Notifications.setNotificationChannelAsync(CONTACT_CHANNEL_ID, {
+    name: i18n.t('reminders.contactChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 async function schedule({ id, title, body, data, isSilent, canSnooze }, trigger) {
-  await createAndroidChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -56,7 +62,7 @@ const responses = createResponseEmitter((emit) => {
 });
 
 export const notifications = {
-  /** Shows notifications while the app is open too, and registers the snooze action. Call it once, at launch. */
+  /** Shows notifications while the app is open too, and registers channels and the snooze action. Call it at launch. */
   async configure() {
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
@@ -67,11 +73,12 @@ export const notifications = {
         shouldSetBadge: false,
       }),
     });
+    await createAndroidChannels();
     // The action opens the app, because no listener runs for a background action once the app is terminated.
     await Notifications.setNotificationCategoryAsync(SNOOZE_CATEGORY_ID, [
       {
         identifier: 'snooze',
-        buttonTitle: i18n.t('reminders.snooze'),
+        buttonTitle: i18n.t('reminders.snooze', { count: SNOOZE_MINUTES }),
         options: { opensAppToForeground: true },
       },
     ]);
@@ -86,8 +93,6 @@ export const notifications = {
 
   /** Resolves with 'granted' or 'denied'. */
   async requestPermission() {
-    // Android 13 shows its prompt only after a channel exists.
-    await createAndroidChannels();
     const { granted } = await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });

@@ -1,4 +1,5 @@
 const SESSION_KEY = 'evenkeel.session';
+const TOKENS_TO_REVOKE_KEY = 'evenkeel.tokensToRevoke';
 
 /** Returns `{ token, userId, email, renewedAt, isExpired }`, or null when signed out. */
 export async function loadSession(secureStorage) {
@@ -11,4 +12,14 @@ export function saveSession(secureStorage, session) {
 
 export function removeSession(secureStorage) {
   return secureStorage.removeItem(SESSION_KEY);
+}
+
+export async function loadTokensToRevoke(secureStorage) {
+  return JSON.parse((await secureStorage.getItem(TOKENS_TO_REVOKE_KEY)) ?? '[]');
+}
+
+export function saveTokensToRevoke(secureStorage, tokens) {
+  return tokens.length > 0
+    ? secureStorage.setItem(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens))
+    : secureStorage.removeItem(TOKENS_TO_REVOKE_KEY);
 }

@@ -6,6 +6,7 @@ import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { Card, ListCard } from '../Card';
 import { SwitchRow } from '../inputs/Switch';
 import { TimeField } from '../inputs/TimeField';
+import { ReminderSwitch } from './ReminderSwitch';
 
 export function CheckInTimes() {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function CheckInTimes() {
   const updateTimes = (times) => updateUser({ checkinTimes: { ...checkinTimes, ...times } });
   return (
     <>
+      <ReminderSwitch />
       <Card>
         {CHECK_IN_KINDS.filter((kind) => checkinTimes[kind]).map((kind) => (
           <TimeField

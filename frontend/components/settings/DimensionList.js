@@ -8,15 +8,18 @@ import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { Switch } from '../inputs/Switch';
 import { ListRow } from '../ListRow';
+import { Note } from '../Note';
+import { ReorderButton } from './ReorderButton';
 
 export function DimensionList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { write } = useRecordWriter();
+  const dimensions = useQuestionnaire().map(({ dimension }) => dimension);
   return (
     <>
       <ListCard>
-        {useQuestionnaire().map(({ dimension }) => (
+        {dimensions.map((dimension) => (
           <ListRow
             key={dimension.id}
             icon={getDimensionIcon(dimension.id)}
@@ -34,11 +37,18 @@ export function DimensionList() {
           />
         ))}
       </ListCard>
+      {!dimensions.some(({ enabled }) => enabled) && <Note text={t('dimensionEditor.noneEnabled')} />}
       <Button
         variant="tonal"
         icon="plus"
         label={t('dimensionEditor.add')}
         onPress={() => navigation.navigate('DimensionEditor')}
+      />
+      <ReorderButton
+        recordType="dimension"
+        items={dimensions}
+        getTitle={({ name }) => name}
+        label={t('reorder.dimensions')}
       />
     </>
   );

@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../ListRow';
 
-/** A row named by its title alone; a screen reader reads the subtitle as its hint. */
-export function SettingRow({ title, subtitle, ...rowProps }) {
+/** A row that opens the page routeName. Its title is its accessible name, and its subtitle the hint. */
+export function LinkRow({ routeName, title, subtitle, ...rowProps }) {
+  const navigation = useNavigation();
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       aria-label={title}
       accessibilityHint={subtitle}
+      onPress={() => navigation.navigate(routeName)}
       {...rowProps}
     />
   );
-}
-
-/** A SettingRow that opens the page routeName. */
-export function LinkRow({ routeName, ...rowProps }) {
-  const navigation = useNavigation();
-  return <SettingRow onPress={() => navigation.navigate(routeName)} {...rowProps} />;
 }

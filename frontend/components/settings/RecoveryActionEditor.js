@@ -6,8 +6,9 @@ import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
 import { RecoveryActionModal } from '../zone/RecoveryActionModal';
+import { ReorderButton } from './ReorderButton';
 
-/** Lists, adds and edits the recovery actions of one zone. */
+/** Lists, adds, edits and reorders the recovery actions of one zone. */
 export function RecoveryActionEditor({ zone }) {
   const { t } = useTranslation();
   const actions = useRecoveryActions(zone);
@@ -41,6 +42,12 @@ export function RecoveryActionEditor({ zone }) {
           />
         ))}
       </ListCard>
+      <ReorderButton
+        recordType="recoveryAction"
+        items={actions}
+        getTitle={({ text }) => t('common.quoted', { text })}
+        label={t('reorder.actions', { zone: zoneName })}
+      />
       <RecoveryActionModal
         visible={Boolean(editing)}
         onClose={() => setEditing(null)}
