@@ -2,9 +2,11 @@ package realtime
 
 import (
 	"cmp"
+	"context"
 	"errors"
 	"log/slog"
 	"strings"
+	"time"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
@@ -12,6 +14,9 @@ import (
 	"evenkeel/backend/internal/models"
 	"evenkeel/backend/internal/services"
 )
+
+// registrationTimeout applies only when the socket closes before it is registered.
+const registrationTimeout = 5 * time.Second
 
 // listener handles the handshake and the events that clients send.
 type listener struct {
@@ -39,7 +44,17 @@ func (l *listener) authenticate(client *socket.Socket, next func(*socket.Extende
 		return
 	}
 	client.Join(getUserRoom(session.UserID), getSessionRoom(session.ID))
+	acceptClient(client, next)
+}
+
+// acceptClient holds the client's next packet until its socket is registered. The library confirms a
+// handshake before it registers the socket, and closes the connection on an event that arrives between.
+func acceptClient(client *socket.Socket, next func(*socket.ExtendedError)) {
+	registration, finishRegistration := context.WithTimeout(context.Background(), registrationTimeout)
+	_ = client.Conn().Once("packet", func(...any) { <-registration.Done() })
+	// next enqueues the registration on the same serial queue.
 	next(nil)
+	client.Enqueue(finishRegistration)
 }
 
 // handleMessage acknowledges at once. The model call runs in the background, because a socket's
