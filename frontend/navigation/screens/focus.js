@@ -1,3 +1,4 @@
 export const FOCUS_SCREENS = {
   DaySettings: () => require('../../pages/DaySettings/DaySettingsPage').DaySettingsPage,
+  FocusSession: () => require('../../pages/FocusSession/FocusSessionPage').FocusSessionPage,
 };

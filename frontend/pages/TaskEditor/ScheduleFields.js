@@ -116,7 +116,7 @@ export function ScheduleFields({ values, error, setFields }) {
         <ListCard>
           <SwitchRow
             title={t('tasks.essential')}
-            subtitle={t('taskEditor.essentialHint')}
+            subtitle={t('taskEditor.essentialHint', { load: t('tasks.loadCost', { count: 0 }) })}
             value={Boolean(values.isEssential)}
             onChange={(isEssential) => setFields({ isEssential })}
           />

@@ -19,6 +19,7 @@ import { hasErrors } from '../../domain/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useStartTask } from '../../hooks/useStartTask';
 import { formatRelativeDate } from '../../locales/formatDates';
 import { SPACING } from '../../styles/tokens';
 import { ProjectField } from './ProjectField';
@@ -26,11 +27,12 @@ import { ScheduleFields } from './ScheduleFields';
 import { StepFields } from './StepFields';
 
 /** `route.params` has the `taskId` to edit, or `initialFields` for a new task. */
-export function TaskEditorPage({ route }) {
+export function TaskEditorPage({ navigation, route }) {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
   const { write, writeWithUndo, deleteWithUndo } = useRecordWriter();
   const { matrixAxis } = useUser();
+  const startTask = useStartTask();
   const today = useToday();
   const storedTask = useItem('task', route.params?.taskId);
   const { values, errors, isDirty, setFields, submit } = useForm(
@@ -43,6 +45,13 @@ export function TaskEditorPage({ route }) {
     if (!(await write([saveItem('task', normalizeTask(values, today))]))) return;
     if (!storedTask) showToast({ message: t('taskEditor.added') });
     leavePage();
+  }
+
+  async function saveAndStartTask() {
+    if (isDirty && !(await write([saveItem('task', normalizeTask(values, today))]))) return;
+    if (!(await startTask(values.id))) return;
+    leavePage();
+    navigation.navigate('FocusSession');
   }
 
   async function skipTask() {
@@ -84,6 +93,7 @@ export function TaskEditorPage({ route }) {
       />
       {storedTask && !isTaskDone(storedTask, today) && (
         <View style={styles.actions}>
+<Button variant="tonal" isSmall icon="play" label={t('focus.start')} onPress={() => submit(saveAndStartTask)} style={styles.action} />
           {isRecurring(storedTask) && isRecurring(values) && (
             <Button
               variant="neutral"

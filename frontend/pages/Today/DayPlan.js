@@ -12,6 +12,8 @@ import { useToday } from '../../context/ClockContext';
 import { useItems } from '../../context/RecordsContext';
 import { buildDayPlan } from '../../domain/dayPlan';
 import { usePause } from '../../hooks/usePause';
+import { useRunningSession } from '../../hooks/useRunningSession';
+import { StartTaskRow } from './StartTaskRow';
 
 /** The tasks that fit zone. Today does not render it in Stop. */
 export function DayPlan({ zone }) {
@@ -20,6 +22,7 @@ export function DayPlan({ zone }) {
   const tasks = useItems('task');
   const today = useToday();
   const { isPaused } = usePause();
+  const hasRunningSession = Boolean(useRunningSession());
   const { routines, topTasks, deferredTasks } = useMemo(
     () => buildDayPlan(tasks, zone, today, isPaused),
     [tasks, zone, today, isPaused],
@@ -47,7 +50,7 @@ export function DayPlan({ zone }) {
       )}
       <SectionHeader title={t('today.fitsToday')} action={{ label: t('tasks.add'), onPress: addTask }} />
       {topTasks.length > 0 ? (
-        <TaskList tasks={topTasks} />
+        <TaskList tasks={topTasks}>{!hasRunningSession && <StartTaskRow task={topTasks[0]} />}</TaskList>
       ) : (
         <Card>
           <Note icon="leaf" text={t('today.nothingFits')} />

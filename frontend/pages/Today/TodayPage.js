@@ -7,6 +7,7 @@ import { useCurrentZone } from '../../hooks/useCurrentZone';
 import { DayPlan } from './DayPlan';
 import { PauseNotice } from './PauseNotice';
 import { QuickCheckInRow } from './QuickCheckInRow';
+import { RunningSessionRow } from './RunningSessionRow';
 import { StopPlan } from './StopPlan';
 import { TodayHeader } from './TodayHeader';
 import { useWelcomeBack } from './useWelcomeBack';
@@ -26,6 +27,7 @@ export function TodayPage() {
       ) : (
         <>
           {checkIn && <DimensionTiles dimensionScores={checkIn.dimensionScores} />}
+          <RunningSessionRow />
           {isReturning && <WelcomeBackCard onDismiss={dismissWelcome} />}
           <PauseNotice />
           <BoomBustCard />

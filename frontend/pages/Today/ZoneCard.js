@@ -11,6 +11,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { findNextCheckInTime } from '../../domain/checkIns';
 import { computeRemainingLoad } from '../../domain/dayPlan';
 import { computeCapacity } from '../../domain/zone';
+import { useIsQuestTheme } from '../../hooks/useSubscription';
 import { useTodayItems } from '../../hooks/useTodayItems';
 import { ZONE_ICONS } from '../../styles/icons';
 import { RADIUS, SPACING } from '../../styles/tokens';
@@ -19,6 +20,7 @@ import { ZoneBadge } from './ZoneBadge';
 
 function Meters({ zone, capacity, cardColors }) {
   const { t } = useTranslation();
+  const isQuestTheme = useIsQuestTheme();
   const budget = useUser().loadBudget[zone];
   const remaining = computeRemainingLoad(budget, useTodayItems('taskCompletion'));
   return (
@@ -33,7 +35,7 @@ function Meters({ zone, capacity, cardColors }) {
         />
       )}
       <Meter
-        icon="silverware-spoon"
+        icon={isQuestTheme ? 'lightning-bolt' : 'silverware-spoon'}
         label={t('today.loadLeft')}
         valueText={t('today.loadFraction', { remaining, budget })}
         fraction={budget > 0 ? remaining / budget : 0}

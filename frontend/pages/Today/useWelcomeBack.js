@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useToday } from '../../context/ClockContext';
 import { useItems, useLocalValue, useUser } from '../../context/RecordsContext';
 import { hasBeenAway, hasPauseEnded, isPausedOn } from '../../domain/pause';
@@ -17,10 +17,14 @@ export function useWelcomeBack() {
     return hasBeenAway(lastVisitDate, activeDates, today);
   }, [checkIns, completions, lastVisitDate, today]);
 
+  // On a new phone the first visit is stored once records exist, so that the first sync can still show an absence.
+  const hasRecords = useItems('task').length + checkIns.length > 0;
+  const recordVisit = useEffectEvent(() => {
+    if (hasRecords && !wasAway) setLocalValues({ lastVisitDate: today });
+  });
+
   // lastVisitDate stays behind after an absence, so that a member who returns in Stop is welcomed later.
-  useEffect(() => {
-    if (!wasAway) setLocalValues({ lastVisitDate: today });
-  }, [wasAway, today, setLocalValues]);
+  useEffect(() => recordVisit(), [today, hasRecords]);
 
   function dismissWelcome() {
     setLocalValues({ lastVisitDate: today });
