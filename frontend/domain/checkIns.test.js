@@ -1,6 +1,10 @@
 import {
+  buildCheckIn,
+  buildPickedCheckIn,
+  copyLastAnswers,
   createDraft,
   findCurrentCheckIn,
+  findLastAnsweredCheckIn,
   findNextCheckInTime,
   isDraftExpired,
   scoreAnswers,
@@ -71,4 +75,58 @@ test('a draft expires after 3 hours', () => {
     false,
     true,
   ]);
+});
+
+test('the next check-in follows the order of the member’s day', () => {
+  expect(findNextCheckInTime({ ...USER_DEFAULTS, dayStartTime: '18:00' }, createTime('19:00'), [])).toBe(
+    '20:00',
+  );
+});
+
+describe('short check-ins', () => {
+  const now = createTime('09:00');
+  const buildDraft = (values = {}) => ({
+    ...createDraft({ uniqueId: 'draft', kind: 'morning', now }),
+    values,
+  });
+  const lastCheckIn = buildCheckIn(
+    buildDraft({ 'physical:eaten': 0, 'physical:sleep': '7' }),
+    morningParts,
+    now,
+  );
+
+  test('a picked zone has no scores and no computed zone', () => {
+    const { answers, dimensionScores, zone, selectedZone } = buildPickedCheckIn(
+      buildDraft(),
+      morningParts,
+      now,
+      'Stop',
+    );
+
+    expect([answers, dimensionScores, zone, selectedZone]).toEqual([[], {}, null, 'Stop']);
+  });
+
+  test('a picked zone keeps given answers and drops copied ones', () => {
+    const draft = copyLastAnswers(buildDraft({ 'mental:message': 1 }), lastCheckIn, questionnaire);
+
+    expect(buildPickedCheckIn(draft, morningParts, now, 'Stop').dimensionScores).toEqual({ mental: 0 });
+  });
+
+  test('copying keeps an answer that the draft already has', () => {
+    const draft = copyLastAnswers(buildDraft({ 'physical:eaten': 1 }), lastCheckIn, questionnaire);
+
+    expect(draft.values).toEqual({ 'physical:eaten': 1, 'physical:sleep': 7 });
+  });
+
+  test('copying leaves out a question that has been reworded', () => {
+    const answers = lastCheckIn.answers.map((answer) => ({ ...answer, text: 'Earlier wording' }));
+
+    expect(copyLastAnswers(buildDraft(), { ...lastCheckIn, answers }, questionnaire).values).toEqual({});
+  });
+
+  test('a picked zone does not replace the last answers', () => {
+    const pickedCheckIn = buildPickedCheckIn(buildDraft(), morningParts, createTime('12:00'), 'GO');
+
+    expect(findLastAnsweredCheckIn([lastCheckIn, pickedCheckIn])).toBe(lastCheckIn);
+  });
 });

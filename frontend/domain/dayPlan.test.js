@@ -1,4 +1,4 @@
-import { buildDayPlan, computeRemainingLoad } from './dayPlan';
+import { buildDayPlan, computeRemainingLoad, listDueRoutines, listEssentials } from './dayPlan';
 import { createTask } from './tasks';
 
 const TODAY = '2027-02-09';
@@ -29,4 +29,26 @@ test('Stop shows no tasks', () => {
 
 test('the remaining load never goes below 0', () => {
   expect(computeRemainingLoad(4, [{ loadCost: 3 }, { loadCost: 3 }])).toBe(0);
+});
+
+describe('with essentials', () => {
+  const routines = [
+    { id: 'stretch', urgent: true },
+    { id: 'meds', title: 'Meds', isEssential: true },
+    { id: 'cat', title: 'Cat', isEssential: true, lastDoneDate: TODAY, dueDate: '2027-02-10' },
+    { id: 'injection', isEssential: true, recurrence: 'weekly', dueDate: '2027-02-12' },
+  ].map((fields) => createTask({ now: new Date(0), recurrence: 'daily', dueDate: TODAY, ...fields }));
+  const listIds = (tasks) => tasks.map(({ id }) => id);
+
+  test('they lead the routines', () => {
+    expect(listIds(listDueRoutines(routines, TODAY))).toEqual(['meds', 'stretch']);
+  });
+
+  test('only they are due during a pause', () => {
+    expect(listIds(listDueRoutines(routines, TODAY, true))).toEqual(['meds']);
+  });
+
+  test('those that are due or done today are listed', () => {
+    expect(listIds(listEssentials(routines, TODAY))).toEqual(['cat', 'meds']);
+  });
 });

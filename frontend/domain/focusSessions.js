@@ -18,7 +18,10 @@ function isAbandoned({ startedAt, timerEndsAt }, now) {
  * done or deleted, and 12 hours after its start or its timer's end.
  */
 export function findRunningSession(sessions, tasks, now, dayStartTime) {
-  const session = sortByField(sessions.filter(({ endedAt }) => !endedAt), 'startedAt').at(-1);
+  const session = sortByField(
+    sessions.filter(({ endedAt }) => !endedAt),
+    'startedAt',
+  ).at(-1);
   if (!session || isAbandoned(session, now)) return undefined;
   const task = tasks.find(({ id }) => id === session.taskId);
   // A routine done on the session's date reopens at rollover, and its session does not.
@@ -33,7 +36,9 @@ export function endSession(session, now) {
 /** Returns the changes that end every open one of sessions and start a session for taskId. */
 export function startSession({ taskId, sessions, uniqueId, today, now }) {
   const session = { id: createDatedId(today, uniqueId), taskId, startedAt: now.toISOString() };
-  const endings = sessions.filter(({ endedAt }) => !endedAt).map((openSession) => endSession(openSession, now));
+  const endings = sessions
+    .filter(({ endedAt }) => !endedAt)
+    .map((openSession) => endSession(openSession, now));
   return [...endings, saveItem('focusSession', session)];
 }
 

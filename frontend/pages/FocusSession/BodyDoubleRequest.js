@@ -10,7 +10,9 @@ import { useItems } from '../../context/RecordsContext';
 export function BodyDoubleRequest({ task }) {
   const { t } = useTranslation();
   const [isTitleShared, setIsTitleShared] = useState(false);
-  const hasBodyDouble = useItems('contact').some(({ role, inviteState }) => role === 'bodyDouble' && inviteState === 'accepted');
+  const hasBodyDouble = useItems('contact').some(
+    ({ role, inviteState }) => role === 'bodyDouble' && inviteState === 'accepted',
+  );
   const message = isTitleShared ? t('focus.requestWithTitle', { title: task.title }) : t('focus.request');
   return (
     <>
@@ -19,7 +21,13 @@ export function BodyDoubleRequest({ task }) {
       <ContactRequestList key={message} role="bodyDouble" message={message} />
       {hasBodyDouble && (
         <ListRow
-          leading={<Checkbox label={t('focus.shareTitle')} isChecked={isTitleShared} onPress={() => setIsTitleShared(!isTitleShared)} />}
+          leading={
+            <Checkbox
+              label={t('focus.shareTitle')}
+              isChecked={isTitleShared}
+              onPress={() => setIsTitleShared(!isTitleShared)}
+            />
+          }
           title={t('focus.shareTitle')}
         />
       )}

@@ -33,7 +33,15 @@ export function CurrentStep({ task, stepIndex }) {
       )}
       {steps.length > 0 && (
         <View aria-hidden style={[styles.track, { backgroundColor: cardColors.track }]}>
-          <View style={[styles.bar, { width: `${(100 * countDoneSteps(steps)) / steps.length}%`, backgroundColor: cardColors.accent }]} />
+          <View
+            style={[
+              styles.bar,
+              {
+                width: `${(100 * countDoneSteps(steps)) / steps.length}%`,
+                backgroundColor: cardColors.accent,
+              },
+            ]}
+          />
         </View>
       )}
     </ZoneBackground>

@@ -45,11 +45,27 @@ function RunningSession({ session, task, header, isLeaving, leaveAfter }) {
           {stepIndex >= 0 ? (
             <Button icon="check" label={t('focus.stepDone')} onPress={() => markStep(stepIndex, true)} />
           ) : (
-            <Button icon="check" label={t('focus.taskDone')} disabled={isLeaving} onPress={() => leaveAfter(finishTask)} />
+            <Button
+              icon="check"
+              label={t('focus.taskDone')}
+              disabled={isLeaving}
+              onPress={() => leaveAfter(finishTask)}
+            />
           )}
           <ButtonRow>
-            {lastDoneIndex >= 0 && <Button variant="quiet" label={t('focus.previousStep')} onPress={() => markStep(lastDoneIndex, false)} />}
-            <Button variant="quiet" label={t('focus.end')} disabled={isLeaving} onPress={() => leaveAfter(writeEnd)} />
+            {lastDoneIndex >= 0 && (
+              <Button
+                variant="quiet"
+                label={t('focus.previousStep')}
+                onPress={() => markStep(lastDoneIndex, false)}
+              />
+            )}
+            <Button
+              variant="quiet"
+              label={t('focus.end')}
+              disabled={isLeaving}
+              onPress={() => leaveAfter(writeEnd)}
+            />
           </ButtonRow>
         </>
       }
@@ -79,7 +95,14 @@ export function FocusSessionPage({ navigation }) {
   }
 
   if (shownSession) {
-    return <RunningSession {...shownSession} header={header} isLeaving={Boolean(closingSession)} leaveAfter={leaveAfter} />;
+    return (
+      <RunningSession
+        {...shownSession}
+        header={header}
+        isLeaving={Boolean(closingSession)}
+        leaveAfter={leaveAfter}
+      />
+    );
   }
   return (
     <Page header={header}>
@@ -87,7 +110,10 @@ export function FocusSessionPage({ navigation }) {
         icon="timer-sand-complete"
         title={t('focus.endedTitle')}
         message={t('focus.endedMessage')}
-        action={{ label: t('zoneResult.toToday'), onPress: () => navigation.popTo('Tabs', { screen: 'Today' }) }}
+        action={{
+          label: t('zoneResult.toToday'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Today' }),
+        }}
       />
     </Page>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -6,7 +7,6 @@ import { Field } from '../../components/inputs/Field';
 import { Note } from '../../components/Note';
 import { useServices } from '../../context/ServicesContext';
 import { setTimer } from '../../domain/focusSessions';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { SPACING } from '../../styles/tokens';
 import { TimerDial } from './TimerDial';
@@ -15,13 +15,15 @@ const TIMER_MINUTES = [5, 10, 25, 45];
 
 export function TimerCard({ session }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock, notifications } = useServices();
   const { write } = useRecordWriter();
-  const { permission, requestPermission } = useNotificationPermission();
+  const [permission, setPermission] = useState(null);
   const writeTimer = (timerMinutes) => write([setTimer(session, timerMinutes, clock.now())]);
 
   async function startTimer(timerMinutes) {
-    if ((await writeTimer(timerMinutes)) && permission === 'undetermined') requestPermission();
+    // The phone asks only the first time. The answer must precede the write, which schedules the notification.
+    setPermission(await notifications.requestPermission());
+    await writeTimer(timerMinutes);
   }
 
   if (session.timerEndsAt) {
@@ -39,7 +41,14 @@ export function TimerCard({ session }) {
       <Field label={t('focus.timer')}>
         <View style={styles.choices}>
           {TIMER_MINUTES.map((count) => (
-            <Button key={count} variant="neutral" isSmall label={t('focus.minutes', { count })} onPress={() => startTimer(count)} style={styles.choice} />
+            <Button
+              key={count}
+              variant="neutral"
+              isSmall
+              label={t('focus.minutes', { count })}
+              onPress={() => startTimer(count)}
+              style={styles.choice}
+            />
           ))}
         </View>
       </Field>

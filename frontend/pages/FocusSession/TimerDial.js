@@ -14,7 +14,13 @@ import { SPACING } from '../../styles/tokens';
 const REFRESH_INTERVAL_MS = 1_000;
 const SIZE = 104;
 const STROKE_WIDTH = 14;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE_WIDTH) / 2, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const RING = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: (SIZE - STROKE_WIDTH) / 2,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 /** Returns the time in milliseconds, refreshed every second and on foreground. */
@@ -42,7 +48,11 @@ export function TimerDial({ session, children }) {
       <View aria-hidden style={styles.dial}>
         <Svg width={SIZE} height={SIZE} style={styles.ring}>
           <Circle {...RING} stroke={colors.surfaceVariant} />
-          <Circle {...RING} stroke={colors.primary} strokeDasharray={[CIRCUMFERENCE * remainingFraction, CIRCUMFERENCE]} />
+          <Circle
+            {...RING}
+            stroke={colors.primary}
+            strokeDasharray={[CIRCUMFERENCE * remainingFraction, CIRCUMFERENCE]}
+          />
         </Svg>
         <Icon name={hasEnded ? 'check' : 'timer-sand'} size={28} color={colors.primary} />
       </View>
@@ -51,7 +61,9 @@ export function TimerDial({ session, children }) {
           {hasEnded ? t('focus.timerEnded') : t('focus.minutesLeft', { count: remainingMinutes })}
         </Text>
         <Text variant="secondary">
-          {hasEnded ? t('focus.timerEndedHint') : t('focus.timerEndsAt', { time: toTimeOfDay(session.timerEndsAt) })}
+          {hasEnded
+            ? t('focus.timerEndedHint')
+            : t('focus.timerEndsAt', { time: toTimeOfDay(session.timerEndsAt) })}
         </Text>
         {children}
       </View>

@@ -93,7 +93,14 @@ export function TaskEditorPage({ navigation, route }) {
       />
       {storedTask && !isTaskDone(storedTask, today) && (
         <View style={styles.actions}>
-<Button variant="tonal" isSmall icon="play" label={t('focus.start')} onPress={() => submit(saveAndStartTask)} style={styles.action} />
+          <Button
+            variant="tonal"
+            isSmall
+            icon="play"
+            label={t('focus.start')}
+            onPress={() => submit(saveAndStartTask)}
+            style={styles.action}
+          />
           {isRecurring(storedTask) && isRecurring(values) && (
             <Button
               variant="neutral"

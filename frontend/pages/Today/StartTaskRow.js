@@ -32,6 +32,11 @@ export function StartTaskRow({ task }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: MIN_TARGET_SIZE - ICON_SIZE, minHeight: BUTTON_HEIGHT },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: MIN_TARGET_SIZE - ICON_SIZE,
+    minHeight: BUTTON_HEIGHT,
+  },
   label: { flex: 1 },
 });
