@@ -3,6 +3,8 @@ export function createFakeSocket() {
   const listenersByEvent = new Map();
   const socket = {
     connected: false,
+    /** Each `{ event, payload }` that the app emitted, oldest first. */
+    emittedEvents: [],
     /** Set by a test: `(event, payload) => acknowledgement`. */
     onEmit: () => Promise.reject(new Error('socket.onEmit is not set')),
     receive: (event, payload) => listenersByEvent.get(event)?.forEach((listener) => listener(payload)),
@@ -13,7 +15,10 @@ export function createFakeSocket() {
         listenersByEvent.get(event).filter((other) => other !== listener),
       ),
     timeout: () => socket,
-    emitWithAck: async (event, payload) => socket.onEmit(event, payload),
+    async emitWithAck(event, payload) {
+      socket.emittedEvents.push({ event, payload });
+      return socket.onEmit(event, payload);
+    },
     connect() {
       socket.connected = true;
       socket.receive('connect');

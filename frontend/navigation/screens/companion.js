@@ -1,1 +1,5 @@
-export const COMPANION_SCREENS = {};
+export const COMPANION_SCREENS = {
+  Companion: () => require('../../pages/Companion/CompanionPage').CompanionPage,
+  CompanionSettings: () =>
+    require('../../pages/CompanionSettings/CompanionSettingsPage').CompanionSettingsPage,
+};

@@ -2,6 +2,7 @@ import { CheckInTimes } from '../../components/settings/CheckInTimes';
 import { DimensionList } from '../../components/settings/DimensionList';
 import { MatrixAxisChoice } from '../../components/settings/MatrixAxisChoice';
 import { RecoveryActionEditor } from '../../components/settings/RecoveryActionEditor';
+import { ThemeStep } from './ThemeStep';
 
 function RecoveryStep() {
   return (
@@ -19,4 +20,5 @@ export const STEPS = [
   { name: 'times', icon: 'clock-outline', Content: CheckInTimes },
   { name: 'axis', icon: 'view-grid-outline', Content: MatrixAxisChoice },
   { name: 'recovery', icon: 'sprout-outline', Content: RecoveryStep },
+  { name: 'theme', icon: 'sword', Content: ThemeStep },
 ];
