@@ -75,3 +75,12 @@ test('a recovery action is saved in the member’s words', async () => {
     { zone: 'Stop', text: 'lie down <b>now</b>' },
   ]);
 });
+
+test('a free member previews the quest theme without the paywall', async () => {
+  await openStep('theme');
+
+  await pressControl(/^Quest theme/, 'radio');
+
+  expect(screen.getByLabelText('Action points 3 / 4')).toBeOnTheScreen();
+  expect(screen.getByText('Your choice is kept. It shows once Evenkeel Plus is on.')).toBeOnTheScreen();
+});
