@@ -6,7 +6,7 @@ const PLACEHOLDER_PATTERN = /{{\w+}}/g;
 // "The rest" means the remainder.
 const STANDARD_TERM_PATTERN = /spoon|capacity|(?<!the )\brest(s|ing|ed)?\b/i;
 // Text for a crisis, for other people, or that a stored answer depends on.
-const PLAIN_KEY_PATTERN = /^(support|companion|contacts|dimensions)\./;
+const PLAIN_KEY_PATTERN = /^(support|companion|contacts|reportDocument|dimensions|flares\.severities)\./;
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([name, value]) =>

@@ -56,6 +56,9 @@ export function PlusOffer({ header, isTab }) {
   const footer = offer ? (
     <>
       {outcome && <PurchaseNotice text={t(`subscription.outcomes.${outcome}`)} />}
+      <Text variant="caption" align="center">
+        {t('subscription.renewalTerms')}
+      </Text>
       <Button
         label={t('subscription.subscribe', terms)}
         isBusy={runningAction === 'purchase'}
@@ -82,7 +85,7 @@ export function PlusOffer({ header, isTab }) {
       <PlusBenefits />
       {offer && (
         <Text variant="caption" align="center">
-          {t('subscription.renewalTerms', terms)}
+          {t('subscription.cancellationTerms', terms)}
         </Text>
       )}
       <LegalLinks>
