@@ -52,6 +52,45 @@ func TestRestoreIntoANewAccountReturnsEveryRecord(t *testing.T) {
 	assert.Equal(t, "Hello", newMember.GetData(api.RecordTypeSupportRequest, requestID)["message"])
 }
 
+// saveUser writes the member's user record with an updatedAt of baseTime plus offset.
+func saveUser(member *testserver.Member, offset time.Duration, data map[string]any) {
+	member.Sync(nil, testserver.BuildRecord(api.RecordTypeUser, member.UserID, baseTime.Add(offset), data))
+}
+
+// onboardAfterExport returns the archive of a deleted account, and a new account whose user record is newer.
+func onboardAfterExport(t *testing.T) ([]byte, *testserver.Member) {
+	server := testserver.New(t)
+	member := server.SignIn(memberEmail)
+	saveUser(member, -time.Hour, map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "region": "GB"})
+	content := downloadArchive(t, member)
+	deleteAccount(t, member)
+	newMember := server.SignIn(memberEmail)
+	saveUser(newMember, 0, map[string]any{"displayName": "", "region": "IE", "onboardingCompleted": true})
+	return content, newMember
+}
+
+func TestRestoreFillsOnlyTheSettingsThatANewAccountLeftUnset(t *testing.T) {
+	content, member := onboardAfterExport(t)
+	restoreArchive(member, content)
+	expectedFields := map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "region": "IE", "onboardingCompleted": true}
+	assert.Subset(t, member.GetData(api.RecordTypeUser, member.UserID), expectedFields)
+}
+
+func TestSecondRestoreIntoANewAccountChangesNothing(t *testing.T) {
+	content, member := onboardAfterExport(t)
+	restoreArchive(member, content)
+	assert.Equal(t, api.RestoreResult{UnchangedCount: 1}, restoreArchive(member, content))
+}
+
+func TestRestoreIntoTheSameAccountKeepsAClearedSetting(t *testing.T) {
+	member := testserver.New(t).SignIn(memberEmail)
+	saveUser(member, -time.Hour, map[string]any{"displayName": "Sam"})
+	content := downloadArchive(t, member)
+	saveUser(member, 0, map[string]any{"displayName": ""})
+	restoreArchive(member, content)
+	assert.Empty(t, member.GetData(api.RecordTypeUser, member.UserID)["displayName"])
+}
+
 func TestRestoreGrantsNoSubscription(t *testing.T) {
 	server, member := createInvite(t, nil)
 	member.VerifyPurchase(purchaseToken)

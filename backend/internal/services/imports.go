@@ -4,6 +4,8 @@ import (
 	"context"
 	"encoding/json"
 	"log/slog"
+	"maps"
+	"reflect"
 	"slices"
 	"sync"
 	"time"
@@ -61,13 +63,18 @@ func (i *Imports) applyArchive(ctx context.Context, userID string, readContent f
 	if err != nil {
 		return nil, err
 	}
-	records, err := parseArchive(userID, content, i.Now())
+	parsed, err := parseArchive(userID, content, i.Now())
 	if err != nil {
 		return nil, err
 	}
 	var result api.RestoreResult
 	err = i.Database.Write(ctx, func(queries *database.Queries) error {
-		for batch := range slices.Chunk(records, restoreBatchSize) {
+		if parsed.otherAccountUser != nil {
+			if err := mergeUserSettings(queries, userID, parsed.otherAccountUser, i.Now()); err != nil {
+				return err
+			}
+		}
+		for batch := range slices.Chunk(parsed.records, restoreBatchSize) {
 			if err := restampDeletedRecords(queries, userID, batch, i.Now()); err != nil {
 				return err
 			}
@@ -84,18 +91,25 @@ func (i *Imports) applyArchive(ctx context.Context, userID string, readContent f
 	return &result, err
 }
 
-func parseArchive(userID string, content []byte, now time.Time) ([]*models.Record, error) {
+type parsedArchive struct {
+	records []*models.Record
+	// otherAccountUser is the user record among records, when another account exported the archive.
+	otherAccountUser *models.Record
+}
+
+func parseArchive(userID string, content []byte, now time.Time) (*parsedArchive, error) {
 	encodedRecords, err := archive.Decode(content)
 	if err != nil {
 		return nil, err
 	}
-	var records []*models.Record
+	var parsed parsedArchive
 	for index, encodedRecord := range encodedRecords {
 		var input api.UnvalidatedRecord
 		if err := json.Unmarshal(encodedRecord, &input); err != nil {
 			return nil, archive.NewInvalidError("records[%d] is not an object", index)
 		}
-		if input["type"] == string(api.RecordTypeUser) {
+		isOtherAccountUser := input["type"] == string(api.RecordTypeUser) && input["id"] != userID
+		if isOtherAccountUser {
 			input["id"] = userID
 		}
 		record, rejection := parseRecord(userID, input, now, sourceRestore)
@@ -103,11 +117,39 @@ func parseArchive(userID string, content []byte, now time.Time) ([]*models.Recor
 			return nil, archive.NewInvalidError("records[%d]: %s", index, rejection.Message)
 		}
 		// A restore never deletes.
-		if !record.Deleted {
-			records = append(records, record)
+		if record.Deleted {
+			continue
+		}
+		parsed.records = append(parsed.records, record)
+		if isOtherAccountUser {
+			parsed.otherAccountUser = record
 		}
 	}
-	return records, nil
+	return &parsed, nil
+}
+
+// mergeUserSettings lets archived supply the settings that a newer stored user record has left unset.
+// Without it, the record that onboarding writes would win over every archived setting.
+func mergeUserSettings(queries *database.Queries, userID string, archived *models.Record, now time.Time) error {
+	stored, storedFields, err := findLiveRecord[map[string]any](queries, userID, api.RecordTypeUser, userID)
+	if err != nil || stored == nil || stored.UpdatedAtMs < archived.UpdatedAtMs {
+		return err
+	}
+	archivedFields, err := decodeData[map[string]any](archived)
+	if err != nil {
+		return err
+	}
+	mergedFields := maps.Clone(*storedFields)
+	for name, value := range *archivedFields {
+		if storedValue, exists := mergedFields[name]; !exists || storedValue == "" {
+			mergedFields[name] = value
+		}
+	}
+	if reflect.DeepEqual(mergedFields, *storedFields) {
+		return nil
+	}
+	archived.UpdatedAtMs = getNextTimestampMs(stored, now)
+	return setDataFields(archived, mergedFields)
 }
 
 // restampDeletedRecords makes each record win over its tombstone.
