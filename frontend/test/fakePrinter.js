@@ -1,3 +1,10 @@
+/** Records each document in `documents`. */
 export function createFakePrinter() {
-  return {};
+  const documents = [];
+  return {
+    documents,
+    async sharePdf(document) {
+      documents.push(document);
+    },
+  };
 }
