@@ -56,14 +56,14 @@ export function getText(scope, text) {
 }
 
 /** Signs in from the Welcome page, which must be open. */
-export async function completeSignIn(page, email) {
+export async function completeSignIn(page, email, apiUrl = API_URL) {
   await page.getByRole('radio', { name: 'Yes' }).click();
   await getButton(page, 'Sign in with email').click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await getButton(page, 'Send code').click();
   const codeField = page.getByRole('textbox', { name: 'Code' });
   await codeField.waitFor();
-  await codeField.fill(await getLatestCode(API_URL, email));
+  await codeField.fill(await getLatestCode(apiUrl, email));
   await codeField.waitFor({ state: 'detached' });
 }
 
