@@ -5,7 +5,9 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ToastHost } from '../components/toast';
-import { useUser } from '../context/RecordsContext';
+import { useDeviceValue } from '../context/DeviceValuesContext';
+import { ReceivedInvitesProvider } from '../context/ReceivedInvitesContext';
+import { useLocalValue, useUser } from '../context/RecordsContext';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { buildNavigationTheme, buildPaperTheme } from '../styles/libraryThemes';
@@ -14,15 +16,21 @@ import { COMMON_SCREENS, SCREENS_BY_STAGE, SIGN_IN_SCREENS } from './screens';
 
 const Stack = createStackNavigator();
 
-function getStage(status, user) {
+/** Returns the key of SCREENS_BY_STAGE that applies, or 'loading'. */
+function useStage() {
+  const { status } = useSession();
+  const { onboardingCompleted } = useUser();
+  const pendingInvite = useDeviceValue('pendingInvite');
+  const isContact = useLocalValue('isContact');
   if (status !== 'signedIn') return status;
-  return user.onboardingCompleted ? 'member' : 'onboarding';
+  if (onboardingCompleted) return 'member';
+  return isContact || pendingInvite ? 'contact' : 'onboarding';
 }
 
 export function RootNavigator({ onReady }) {
   const theme = useTheme();
-  const { status, session } = useSession();
-  const stage = getStage(status, useUser());
+  const { session } = useSession();
+  const stage = useStage();
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   if (stage === 'loading') return null;
@@ -38,17 +46,19 @@ export function RootNavigator({ onReady }) {
   return (
     <PaperProvider theme={paperTheme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <NavigationContainer theme={navigationTheme} onReady={onReady}>
-        <Stack.Navigator screenOptions={screenOptions}>
-          {/* A new navigationKey closes every page of the previous stage or account. */}
-          <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
-            {Object.entries(screens).map(([name, getComponent]) => (
-              <Stack.Screen key={name} name={name} getComponent={getComponent} />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
-        <AppEffects />
-      </NavigationContainer>
+      <ReceivedInvitesProvider>
+        <NavigationContainer theme={navigationTheme} onReady={onReady}>
+          <Stack.Navigator screenOptions={screenOptions}>
+            {/* A new navigationKey closes every page of the previous stage or account. */}
+            <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
+              {Object.entries(screens).map(([name, getComponent]) => (
+                <Stack.Screen key={name} name={name} getComponent={getComponent} />
+              ))}
+            </Stack.Group>
+          </Stack.Navigator>
+          <AppEffects />
+        </NavigationContainer>
+      </ReceivedInvitesProvider>
       <ToastHost />
     </PaperProvider>
   );

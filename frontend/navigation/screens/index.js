@@ -1,6 +1,6 @@
 // Each value loads a page's module when the page first opens, so that launch evaluates only what it shows.
 import { COMPANION_SCREENS } from './companion';
-import { CONTACT_SCREENS } from './contacts';
+import { CONTACT_SCREENS, RECEIVED_INVITE_SCREENS } from './contacts';
 import { DATA_SCREENS } from './data';
 import { DECIDE_SCREENS } from './decide';
 import { FOCUS_SCREENS } from './focus';
@@ -19,6 +19,11 @@ const DIMENSION_SCREENS = {
   DimensionEditor: () => require('../../pages/DimensionEditor/DimensionEditorPage').DimensionEditorPage,
 };
 
+const ONBOARDING_SCREENS = {
+  Onboarding: () => require('../../pages/Onboarding/OnboardingPage').OnboardingPage,
+  ...DIMENSION_SCREENS,
+};
+
 /** The pages of each stage. A stage opens on its first page. */
 export const SCREENS_BY_STAGE = {
   storageError: {
@@ -27,10 +32,9 @@ export const SCREENS_BY_STAGE = {
   signedOut: {
     Welcome: () => require('../../pages/Welcome/WelcomePage').WelcomePage,
   },
-  onboarding: {
-    Onboarding: () => require('../../pages/Onboarding/OnboardingPage').OnboardingPage,
-    ...DIMENSION_SCREENS,
-  },
+  onboarding: ONBOARDING_SCREENS,
+  // An account that was invited and has not set up the planner.
+  contact: { ...RECEIVED_INVITE_SCREENS, ...ONBOARDING_SCREENS },
   member: {
     Tabs: () => require('../TabNavigator').TabNavigator,
     CheckIn: () => require('../../pages/CheckIn/CheckInPage').CheckInPage,

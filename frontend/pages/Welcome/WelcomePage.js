@@ -10,6 +10,7 @@ import { Note } from '../../components/Note';
 import { CrisisLines } from '../../components/support/CrisisLines';
 import { Text } from '../../components/Text';
 import { ZoneBackground } from '../../components/zone/ZoneBackground';
+import { useDeviceValue } from '../../context/DeviceValuesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACING } from '../../styles/tokens';
 
@@ -21,6 +22,7 @@ export function WelcomePage({ navigation }) {
   const insets = useSafeAreaInsets();
   const [isAdult, setIsAdult] = useState(null);
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
+  const hasInvite = Boolean(useDeviceValue('pendingInvite'));
   const heroColors = colors.zoneCards.GO;
 
   return (
@@ -36,7 +38,7 @@ export function WelcomePage({ navigation }) {
           {t('welcome.name')}
         </Text>
         <Text color={heroColors.text} style={styles.tagline}>
-          {t('welcome.tagline')}
+          {t(hasInvite ? 'welcome.inviteTagline' : 'welcome.tagline')}
         </Text>
       </ZoneBackground>
 

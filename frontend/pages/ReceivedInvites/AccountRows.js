@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/Card';
+import { LinkRow } from '../../components/settings/LinkRow';
+
+/** What an account that only answers invites can do, as it has no Settings. */
+export function AccountRows() {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <LinkRow
+        routeName="Onboarding"
+        icon="sail-boat"
+        title={t('receivedInvites.startPlanner')}
+        subtitle={t('receivedInvites.startPlannerDetail')}
+      />
+    </ListCard>
+  );
+}
