@@ -1,4 +1,5 @@
 import { ContactEffects } from './ContactEffects';
+import { DataEffects } from './DataEffects';
 import { FocusEffects } from './FocusEffects';
 import { ReminderEffects } from './ReminderEffects';
 import { SensoryEffects } from './SensoryEffects';
@@ -9,6 +10,7 @@ export function AppEffects() {
   return (
     <>
       <ContactEffects />
+      <DataEffects />
       <FocusEffects />
       <ReminderEffects />
       <SensoryEffects />
