@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
+import { CopyModal } from '../../components/modals/CopyModal';
 import { Text } from '../../components/Text';
+import { useDialer } from '../../hooks/useDialer';
+import { useFeatures } from '../../hooks/useFeatures';
 import { SPACING } from '../../styles/tokens';
 
 const TOPIC_ICONS = {
@@ -19,6 +23,8 @@ const TOPIC_ICONS = {
 
 export function PrivacyPage() {
   const { t } = useTranslation();
+  const privacyUrl = useFeatures()?.privacyUrl;
+  const { openUrl, fallback, closeFallback } = useDialer();
   return (
     <Page header={<PageHeader title={t('privacy.title')} />}>
       <Text variant="title">{t('privacy.heading')}</Text>
@@ -34,6 +40,15 @@ export function PrivacyPage() {
           <Text>{t(`privacy.topics.${topic}.text`)}</Text>
         </Card>
       ))}
+      {Boolean(privacyUrl) && (
+        <Button
+          variant="tonal"
+          icon="open-in-new"
+          label={t('privacy.policy')}
+          onPress={() => openUrl(privacyUrl)}
+        />
+      )}
+      <CopyModal fallback={fallback} onClose={closeFallback} />
     </Page>
   );
 }
