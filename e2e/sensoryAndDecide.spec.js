@@ -4,7 +4,7 @@ import { expect, getButton, getText, openAccount, test } from './support/fixture
 async function openSpinners(page) {
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Decide/).click();
-  await page.getByRole('radio', { name: 'Spin for it' }).click();
+  await page.getByRole('tab', { name: 'Spin for it' }).click();
 }
 
 /** Returns the option whose label is highest on the wheel, which is the one under the pointer. */

@@ -32,7 +32,7 @@ async function openSpinners(spinner, { isPresetOn } = {}) {
     await pressControl('Use the app like this');
   }
   await openDecide();
-  await pressControl('Spin for it', 'radio');
+  await pressControl('Spin for it', 'tab');
   return services;
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListCard } from '../../components/Card';
@@ -15,10 +16,10 @@ import { Wheel, getSliceTone } from './Wheel';
 
 const MAX_WHEEL_SIZE = 320;
 const MIN_WHEEL_SIZE = 180;
-// The height of everything else on the page, down to the result.
-const RESERVED_HEIGHT = 470;
+// The height of everything else on the page, down to the result, without the safe-area insets.
+const RESERVED_HEIGHT = 396;
 // Labels on the wheel have a fixed size, so a small wheel or large text gets the numbered list.
-const MIN_LABELLED_WHEEL_SIZE = 250;
+const MIN_LABELLED_WHEEL_SIZE = 240;
 const MAX_LABELLED_FONT_SCALE = 1.3;
 const LARGE_TEXT_MAX_LENGTH = 24;
 
@@ -44,13 +45,12 @@ export function SpinnerView({ header, spinner, onOpenList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const { spinWheel, isSpinning, ...wheelState } = useSpin(spinner);
   const { name, options } = spinner;
   const result = options[wheelState.resultIndex];
-  const size = Math.max(
-    MIN_WHEEL_SIZE,
-    Math.min(MAX_WHEEL_SIZE, width - 2 * SPACING.page, height - RESERVED_HEIGHT),
-  );
+  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const size = Math.max(MIN_WHEEL_SIZE, Math.min(MAX_WHEEL_SIZE, width - 2 * SPACING.page, availableHeight));
   const hasRoomForLabels = size >= MIN_LABELLED_WHEEL_SIZE && fontScale <= MAX_LABELLED_FONT_SCALE;
   const labelLayout = hasRoomForLabels ? getLabelLayout(options) : 'numbered';
 

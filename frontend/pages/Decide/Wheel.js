@@ -46,7 +46,7 @@ function getLabelRotation(labelLayout, sliceAngle, restRotation) {
   return sliceAngle + (isOnRightHalf ? -90 : 90);
 }
 
-function SliceLabel({ text, color, sliceAngle, restRotation, labelLayout, size }) {
+function SliceLabel({ text, sliceAngle, restRotation, labelLayout, size }) {
   const { radius, width, fontSize, lineCount } = LABEL_GEOMETRY[labelLayout];
   const { x, y } = getPoint(sliceAngle, radius);
   const boxStyle = {
@@ -61,7 +61,7 @@ function SliceLabel({ text, color, sliceAngle, restRotation, labelLayout, size }
       <Text
         variant="bodyStrong"
         align="center"
-        color={color}
+
         allowFontScaling={false}
         numberOfLines={lineCount}
         style={{ fontSize: size * fontSize, lineHeight: size * fontSize * 1.25 }}
@@ -74,7 +74,7 @@ function SliceLabel({ text, color, sliceAngle, restRotation, labelLayout, size }
 
 /** @param rotation a shared value in degrees, which stops at restRotation plus whole turns */
 export function Wheel({ label, options, labelLayout, resultIndex, rotation, restRotation, size }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
 
   return (
@@ -86,16 +86,21 @@ export function Wheel({ label, options, labelLayout, resultIndex, rotation, rest
             <Path
               key={index}
               d={buildSlicePath(index, options.length)}
-              fill={
-                index === resultIndex
-                  ? colors.primary
-                  : colors.tones[getSliceTone(index, options.length)].container
-              }
+              fill={colors.tones[getSliceTone(index, options.length)].container}
               stroke={colors.surface}
               strokeWidth={0.012}
               strokeLinejoin="round"
             />
           ))}
+          {resultIndex >= 0 && (
+            <Path
+              d={buildSlicePath(resultIndex, options.length)}
+              fill={isDark ? colors.tones.GO.container : colors.tones.GO.fill}
+              stroke={isDark ? colors.primary : colors.surface}
+              strokeWidth={0.012}
+              strokeLinejoin="round"
+            />
+          )}
           <Circle r={0.08} fill={colors.surface} />
           <Circle r={0.026} fill={colors.text} />
         </Svg>
@@ -103,7 +108,7 @@ export function Wheel({ label, options, labelLayout, resultIndex, rotation, rest
           <SliceLabel
             key={index}
             text={labelLayout === 'numbered' ? index + 1 : option}
-            color={index === resultIndex ? colors.onPrimary : colors.text}
+
             sliceAngle={getSliceAngle(index, options.length)}
             restRotation={restRotation}
             labelLayout={labelLayout}

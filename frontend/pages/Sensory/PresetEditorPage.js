@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { FieldError } from '../../components/inputs/Field';
 import { SwitchRow } from '../../components/inputs/Switch';
 import { TextField } from '../../components/inputs/TextField';
 import { Page } from '../../components/layout/Page';
@@ -54,7 +55,12 @@ export function PresetEditorPage({ route }) {
           exit="close"
         />
       }
-      footer={<Button label={t('common.save')} onPress={() => submit(savePreset)} />}
+      footer={
+        <>
+          <FieldError error={errors.name && { key: 'validation.seeAbove' }} />
+          <Button label={t('common.save')} onPress={() => submit(savePreset)} />
+        </>
+      }
     >
       <TextField
         label={t('sensory.editor.name')}

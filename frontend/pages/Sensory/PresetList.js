@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { ChoiceModal } from '../../components/modals/ChoiceModal';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -40,14 +41,18 @@ export function PresetList() {
             accessibilityHint={t('sensory.editor.editTitle')}
             onPress={() => navigation.navigate('PresetEditor', { presetId: preset.id })}
             trailing={
-              <Button
-                isSmall
-                variant="tonal"
-                tone="Stop"
-                label={t('sensory.presets.apply')}
-                aria-label={t('sensory.presets.applyLabel', { name: preset.name })}
-                onPress={() => applyPreset(preset)}
-              />
+              preset.id === activePreset?.id ? (
+                <Chip icon="check" tone="Stop" label={t('sensory.presets.applied')} />
+              ) : (
+                <Button
+                  isSmall
+                  variant="tonal"
+                  tone="Stop"
+                  label={t('sensory.presets.apply')}
+                  aria-label={t('sensory.presets.applyLabel', { name: preset.name })}
+                  onPress={() => applyPreset(preset)}
+                />
+              )
             }
           />
         ))}

@@ -139,8 +139,8 @@ test('an episode from last year is listed with its duration', async () => {
   expect(screen.getByText('1 h 25 min · Cave')).toBeOnTheScreen();
 });
 
-test('the card can be written and shown from Support during onboarding', async () => {
-  await renderSensoryApp({ user: { onboardingCompleted: false } });
+test('the card can be written and shown from Support', async () => {
+  await renderSensoryApp();
   await pressControl('Support');
   await pressControl(/^Show my card/);
 
