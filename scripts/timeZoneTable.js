@@ -42,12 +42,14 @@ function listPeriods(name) {
   return periods;
 }
 
-/** Returns `{ schedules, scheduleIndexes, labels }`. Zones with the same periods share one schedule. */
+/** Returns the table. Zones with the same periods share one schedule. */
 export function buildTimeZoneTable(offeredNames) {
   const names = [...offeredNames, ...LEGACY_NAMES];
   const scheduleTexts = names.map((name) => JSON.stringify(listPeriods(name)));
   const uniqueTexts = [...new Set(scheduleTexts)];
   return {
+    startMinute: START_MINUTE,
+    endMinute: END_MINUTE,
     schedules: uniqueTexts.map((text) => JSON.parse(text)),
     scheduleIndexes: Object.fromEntries(
       names.map((name, index) => [name, uniqueTexts.indexOf(scheduleTexts[index])]),

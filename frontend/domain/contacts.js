@@ -1,7 +1,7 @@
 import contactMessages from './contactMessages.gen.json';
 import { getNextAvailableTime, hasQuietHours } from './quietHours';
 import { compareValues, sortByField } from './sorting';
-import { isKnownTimeZone } from './timeZones';
+import { hasKnownOffset } from './timeZones';
 
 export const MAX_CONTACT_COUNT = 20;
 const RECENT_REQUEST_MS = 12 * 60 * 60 * 1000;
@@ -28,7 +28,7 @@ export function getInviteStatus({ inviteState, inviteDelivery }) {
 export function getAvailability(contact, now) {
   if (contact.inviteState !== 'accepted') return { status: getInviteStatus(contact) };
   const quietHours = getQuietHours(contact);
-  if (hasQuietHours(quietHours) && !isKnownTimeZone(quietHours.timezone))
+  if (hasQuietHours(quietHours) && !hasKnownOffset(quietHours.timezone, now))
     return { status: 'unknownTimeZone' };
   const availableAt = getNextAvailableTime(quietHours, now);
   return availableAt ? { status: 'quiet', availableAt } : { status: 'available' };

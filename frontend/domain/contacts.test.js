@@ -38,6 +38,12 @@ describe('availability', () => {
     expect(getAvailability(contact, NOW)).toEqual({ status: 'unknownTimeZone' });
   });
 
+  test('quiet hours after the last year of the time zone table are not available', () => {
+    const now = new Date('2045-06-01T12:00:00Z');
+
+    expect(getAvailability(createContact(NIGHT), now)).toEqual({ status: 'unknownTimeZone' });
+  });
+
   test('entries are ordered available, quiet, then the rest', () => {
     const contacts = [
       createContact({ name: 'Ada', inviteState: 'declined' }),

@@ -1,5 +1,5 @@
 import { parseTimeOfDay } from './dates';
-import { MINUTE_MS, getWallClock } from './timeZones';
+import { MINUTE_MS, getWallClock, hasKnownOffset } from './timeZones';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -22,10 +22,13 @@ function countMinutesUntil(startTime, endTime) {
 
 /**
  * Returns the first minute whose wall clock is outside the quiet hours, or null when now is outside them.
- * @throws {RangeError} when quietHours.timezone is unknown
+ * @throws {RangeError} when the offset of quietHours.timezone at now is unknown
  */
 export function getNextAvailableTime(quietHours, now) {
   if (!hasQuietHours(quietHours)) return null;
+  if (!hasKnownOffset(quietHours.timezone, now)) {
+    throw new RangeError(`timezone=${quietHours.timezone} has no known offset at now=${now}`);
+  }
   let timeMs = Math.floor(new Date(now).getTime() / MINUTE_MS) * MINUTE_MS;
   let wallClock = getWallClock(quietHours.timezone, timeMs);
   if (!isQuiet(quietHours, wallClock.timeOfDay)) return null;

@@ -16,5 +16,7 @@ test('F16: on the night that clocks change in New York, the contact is available
 });
 
 test('an unknown time zone throws instead of reading as available', () => {
-  expect(() => getNextAvailableTime({ ...NIGHT, timezone: 'Mars/Olympus' }, new Date(0))).toThrow(RangeError);
+  expect(() => getNextAvailableTime({ ...NIGHT, timezone: 'Mars/Olympus' }, new Date('2027-03-14'))).toThrow(
+    RangeError,
+  );
 });

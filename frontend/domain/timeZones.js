@@ -8,8 +8,15 @@ export function isKnownTimeZone(timezone) {
   return typeof timeZoneTable.scheduleIndexes[timezone] === 'number';
 }
 
+/** Tells whether the table has the offset of timezone at instant. */
+export function hasKnownOffset(timezone, instant) {
+  const minute = new Date(instant).getTime() / MINUTE_MS;
+  return isKnownTimeZone(timezone) && minute >= timeZoneTable.startMinute && minute < timeZoneTable.endMinute;
+}
+
 /**
  * Returns the wall clock of timezone at instant as HH:mm, and the time of its next clock change.
+ * Outside the table's years the nearest offset applies.
  * @throws {RangeError} when timezone is not in the table
  */
 export function getWallClock(timezone, instant) {

@@ -34,12 +34,12 @@ export function useSupportRequest(contactId, storedRequest) {
           : { failure: describeRefusal(response) },
       (error) => ({ failure: describeError(error) }),
     );
-    setAttempt({ ...outcome, previousRequestId: storedRequest?.id });
+    setAttempt({ ...outcome, previousRequest: storedRequest });
     setIsSending(false);
     engine?.sync();
   }
 
-  // A request that syncs later replaces the outcome: the server may have sent it and lost the response.
-  const outcome = attempt?.previousRequestId === storedRequest?.id ? attempt : null;
+  // A request or an answer that syncs later replaces the outcome: the server may have sent it unacknowledged.
+  const outcome = attempt?.previousRequest === storedRequest ? attempt : null;
   return { send, isSending, request: outcome?.request ?? storedRequest, failure: outcome?.failure };
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPhoneNumber } from '../../domain/contacts';
 import { useDialer } from '../../hooks/useDialer';
-import { useSupportRequest } from '../../hooks/useSupportRequest';
 import { SPACING } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -25,11 +24,10 @@ function listDirectActions(contact, message, dialer) {
 }
 
 /** A contact who can be asked now. One tap sends message. */
-export function AvailableContactCard({ contact, request: storedRequest, message, purpose }) {
+export function AvailableContactCard({ contact, message, purpose, send, isSending, request, failure }) {
   const { t } = useTranslation();
   const { name, role, preferences } = contact;
   const dialer = useDialer();
-  const { send, isSending, request, failure } = useSupportRequest(contact.id, storedRequest);
   const directActions = listDirectActions(contact, message, dialer).map((action) => ({
     ...action,
     label: t(`contactRequest.direct.${action.kind}`, { name }),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../context/ClockContext';
 import { useItems } from '../../context/RecordsContext';
 import { listContactEntries, selectFeaturedEntries } from '../../domain/contacts';
+import { useSupportRequest } from '../../hooks/useSupportRequest';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
@@ -14,6 +15,14 @@ import { UnavailableContactCard } from './UnavailableContactCard';
 
 // The others open in a sheet, so that what follows the list, such as the crisis lines, stays near.
 const FEATURED_COUNT = 2;
+
+/** Holds the request's outcome, so that "Not sent" stays when the refusal makes the contact unavailable. */
+function ContactEntry({ request, ...cardProps }) {
+  const requestState = useSupportRequest(cardProps.contact.id, request);
+  const ContactCard =
+    cardProps.availability.status === 'available' ? AvailableContactCard : UnavailableContactCard;
+  return <ContactCard {...cardProps} {...requestState} />;
+}
 
 /**
  * The member's people, with their availability and one-tap requests.
@@ -36,13 +45,9 @@ export function ContactRequestList({ role, message, onSaveMessage }) {
     return true;
   }
 
-  function renderEntry(entry) {
-    return entry.availability.status === 'available' ? (
-      <AvailableContactCard key={entry.contact.id} message={currentMessage} purpose={purpose} {...entry} />
-    ) : (
-      <UnavailableContactCard key={entry.contact.id} {...entry} />
-    );
-  }
+  const renderEntry = (entry) => (
+    <ContactEntry key={entry.contact.id} message={currentMessage} purpose={purpose} {...entry} />
+  );
 
   if (entries.length === 0) {
     return (

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ import { PersonHeading } from './PersonHeading';
 import { RequestStatus } from './RequestStatus';
 
 /** A contact who cannot be asked now. The disabled button says why, at full contrast. */
-export function UnavailableContactCard({ contact, availability: { status, availableAt }, request }) {
+export function UnavailableContactCard({ contact, availability: { status, availableAt }, request, failure }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const time = availableAt && toTimeOfDay(availableAt);
@@ -42,14 +42,14 @@ export function UnavailableContactCard({ contact, availability: { status, availa
           </View>
         </View>
       </View>
-      <RequestStatus name={contact.name} request={request} />
+      <RequestStatus name={contact.name} request={status === 'quiet' && request} failure={failure} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
-  heading: { flexGrow: 100, flexBasis: 140 },
+  heading: { flexGrow: 100, maxWidth: '100%' },
   button: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -34,7 +34,7 @@ export const SCREENS_BY_STAGE = {
   },
   onboarding: ONBOARDING_SCREENS,
   // An account that was invited and has not set up the planner.
-  contact: { ...RECEIVED_INVITE_SCREENS, ...ONBOARDING_SCREENS },
+  contact: { ...RECEIVED_INVITE_SCREENS, ...ONBOARDING_SCREENS, DeleteAccount: DATA_SCREENS.DeleteAccount },
   member: {
     Tabs: () => require('../TabNavigator').TabNavigator,
     CheckIn: () => require('../../pages/CheckIn/CheckInPage').CheckInPage,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildReceivedInvite } from '../../test/contactBuilders';
 import { createFakeNotifications } from '../../test/fakeNotifications';
@@ -52,6 +52,16 @@ test('an invited email sees its invite instead of onboarding', async () => {
   await renderApp({ user: NEW_USER, routes: createInviteRoutes() });
 
   expect(await screen.findByText(INVITE_TITLE)).toBeOnTheScreen();
+});
+
+test('an account that only answers invites can sign out', async () => {
+  await renderApp({ user: NEW_USER, routes: createInviteRoutes() });
+  await screen.findByText(INVITE_TITLE);
+  await pressControl('Sign out');
+
+  fireEvent.press(screen.getAllByRole('button', { name: /^Sign out/ }).at(-1));
+
+  expect(await screen.findByText('Are you 18 or older?')).toBeOnTheScreen();
 });
 
 test('accepting asks for permission and registers the device', async () => {
