@@ -1,13 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../test/fakeNotifications';
-import {
-  TEST_USER_ID,
-  flushPromises,
-  pressControl,
-  relaunchApp,
-  renderApp,
-  resumeAt,
-} from '../../test/renderApp';
+import { TEST_USER_ID, flushPromises, pressControl, renderApp, resumeAt } from '../../test/renderApp';
 import { TEST_NOW } from '../../test/testServices';
 
 const CHECK_IN_TIMES = { morning: '08:00', midday: null, evening: '20:00' };
@@ -75,13 +68,10 @@ test('during a pause, reminders are already scheduled from pausedUntil', async (
 });
 
 test('reminders are silent under a muting preset', async () => {
-  const services = await renderWithReminders();
-  const { storage, notifications } = services;
-  await storage.setItem(
-    'evenkeel:device',
-    JSON.stringify({ activePreset: { name: 'Cave', brightness: 0.2, contrast: 'normal', mute: true } }),
-  );
-  await relaunchApp(services);
+  const { notifications } = await renderWithReminders();
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('Sensory preset');
   expect(listReminders(notifications, 'morning')).toMatchObject([{ isSilent: true }]);
 });
 
