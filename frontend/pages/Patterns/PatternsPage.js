@@ -1,3 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Page } from '../../components/layout/Page';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { BoomBustCard } from '../../components/patterns/BoomBustCard';
+import { SensoryButton } from '../../components/sensory/SensoryButton';
+import { SyncNotice } from '../../components/SyncNotice';
+import { useToday } from '../../context/ClockContext';
+import { useItems } from '../../context/RecordsContext';
+import { countMissingFlares } from '../../domain/flareAnalytics';
+import { getPeriod } from '../../domain/history';
+import { useCurrentZone } from '../../hooks/useCurrentZone';
+import { useSubscription } from '../../hooks/useSubscription';
+import { SPACING } from '../../styles/tokens';
+import { BoomBustSummary } from './analytics/BoomBustSummary';
+import { TriggersCard } from './analytics/TriggersCard';
+import { LogFlareButton } from './flares/LogFlareButton';
+import { OngoingFlares } from './flares/OngoingFlares';
+import { describePeriod } from './history/describeDays';
+import { TrendsCard } from './history/TrendsCard';
+import { useDays } from './history/useDays';
+import { ZonesCard } from './history/ZonesCard';
+import { PatternLinks } from './PatternLinks';
+
+const TOP_TRIGGER_COUNT = 3;
+
 export function PatternsPage() {
-  return null;
+  const { t } = useTranslation();
+  const today = useToday();
+  const { zone } = useCurrentZone();
+  const { canRead } = useSubscription();
+  const flares = useItems('flare');
+  const [view, setView] = useState({ rangeName: 'fourWeeks', periodOffset: 0 });
+  const period = getPeriod(view.rangeName, today, view.periodOffset);
+  const { days, status } = useDays(period);
+  const subtitle =
+    view.periodOffset === 0
+      ? t(`history.currentPeriods.${view.rangeName}`)
+      : describePeriod(period, today, t);
+
+  return (
+    <Page isTab header={<TabHeader title={t('patterns.title')} subtitle={subtitle} />}>
+      {zone !== 'Stop' && <BoomBustCard />}
+      <SyncNotice />
+      <OngoingFlares />
+      <ZonesCard view={view} onChangeView={setView} period={period} days={days} status={status} />
+      <View style={styles.buttons}>
+        <LogFlareButton variant="tonal" style={styles.button} />
+        <SensoryButton style={styles.button} />
+      </View>
+      {canRead && countMissingFlares(flares.length) === 0 && (
+        <TriggersCard flares={flares} initialCount={TOP_TRIGGER_COUNT} />
+      )}
+      {status === 'loaded' && <TrendsCard days={days} rangeName={view.rangeName} />}
+      <PatternLinks flareCount={flares.length} />
+      {canRead && <BoomBustSummary />}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  button: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingHorizontal: SPACING.gap },
+});

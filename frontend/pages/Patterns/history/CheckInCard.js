@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Collapsible } from '../../../components/Collapsible';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { Note } from '../../../components/Note';
+import { Text } from '../../../components/Text';
+import { describeAnswer } from '../../../components/zone/describeAnswer';
+import { DimensionTiles } from '../../../components/zone/DimensionTiles';
+import { useTheme } from '../../../context/ThemeContext';
+import { toTimeOfDay } from '../../../domain/dates';
+import { getEffectiveZone } from '../../../domain/zone';
+import { useRecordWriter } from '../../../hooks/useRecordWriter';
+import { ZONE_ICONS } from '../../../styles/icons';
+import { SPACING } from '../../../styles/tokens';
+import { CardTitle } from '../CardTitle';
+
+function AnswerRow({ answer }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={styles.row}>
+      <Text variant="secondary" style={styles.text}>
+        {answer.text ?? t('historyDay.removedQuestion')}
+      </Text>
+      <Text variant="label">{describeAnswer(answer, t)}</Text>
+    </View>
+  );
+}
+
+/** One past check-in, with its answers as they were asked. */
+export function CheckInCard({ checkIn }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { deleteWithUndo } = useRecordWriter();
+  const { answers, dimensionScores, selectedZone, wentWell } = checkIn;
+  const zone = getEffectiveZone(checkIn);
+  const kind = t(`checkIn.kinds.${checkIn.kind}`);
+  const time = toTimeOfDay(checkIn.at);
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <IconTile icon={ZONE_ICONS[zone ?? 'unknown']} tone={zone ?? 'neutral'} />
+        <View style={styles.text}>
+          <CardTitle>{kind}</CardTitle>
+          <Text variant="secondary">{`${zone ? t(`zones.${zone}`) : t('history.noZone')} · ${time}`}</Text>
+        </View>
+        <IconButton
+          variant="plain"
+          icon="trash-can-outline"
+          color={colors.textSecondary}
+          label={t('historyDay.delete', { kind, time })}
+          onPress={() => deleteWithUndo('checkIn', checkIn, t('historyDay.deleted'))}
+        />
+      </View>
+      {selectedZone && selectedZone !== checkIn.zone && (
+        <Note icon="account-check-outline" text={t('zoneResult.selected')} />
+      )}
+      {Boolean(wentWell) && (
+        <View>
+          <Text variant="captionStrong" color={colors.primary}>
+            {t('checkIn.wentWell')}
+          </Text>
+          <Text>{t('common.quoted', { text: wentWell })}</Text>
+        </View>
+      )}
+      <View style={styles.tiles}>
+        <DimensionTiles dimensionScores={dimensionScores} />
+      </View>
+      {answers.length > 0 && (
+        <Collapsible
+          icon="format-list-checks"
+          tone="neutral"
+          title={t('historyDay.showAnswers', { count: answers.length })}
+        >
+          {answers.map((answer) => (
+            <AnswerRow key={answer.questionId} answer={answer} />
+          ))}
+        </Collapsible>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  text: { flex: 1 },
+  // Five tiles fit one row only with the card's padding.
+  tiles: { marginHorizontal: -SPACING.card },
+});

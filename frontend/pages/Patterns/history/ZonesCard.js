@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import { HISTORY_RANGES, countZones, splitIntoColumns } from '../../../domain/history';
+import { ZONE_ICONS } from '../../../styles/icons';
+import { SPACING } from '../../../styles/tokens';
+import { CardTitle } from '../CardTitle';
+import { HistoryStatus } from '../HistoryStatus';
+import { ChartAxis } from './ChartAxis';
+import { RangeSelector } from './RangeSelector';
+import { ZoneChart } from './ZoneChart';
+
+const CHART_AREA_HEIGHT = 134;
+
+function ZoneCounts({ days }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.counts}>
+      {Object.entries(countZones(days)).map(([zone, count]) => (
+        <Chip key={zone} tone={zone} label={t('history.zoneCount', { zone: t(`zones.${zone}`), count })} />
+      ))}
+    </View>
+  );
+}
+
+function EmptyPeriod({ isCurrent }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.placeholder}>
+      <IconTile icon={ZONE_ICONS.unknown} size={64} isRound />
+      <Text variant="secondary" align="center">
+        {t(isCurrent ? 'history.emptyCurrentPeriod' : 'history.emptyPeriod')}
+      </Text>
+      {isCurrent && (
+        <Button
+          variant="tonal"
+          isSmall
+          label={t('patterns.checkIn')}
+          onPress={() => navigation.navigate('CheckIn')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The zone chart with its controls. view is `{ rangeName, periodOffset }`. */
+export function ZonesCard({ view, onChangeView, period, days, status }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rangeName, periodOffset } = view;
+  const hasFlare = days.some((day) => day.hasFlare);
+  const isLoaded = status === 'loaded';
+  const hasChart = isLoaded && (hasFlare || days.some(({ checkIns }) => checkIns.length > 0));
+
+  function openColumn(columnDays) {
+    const startDate = columnDays[0].date;
+    if (columnDays.length === 1) navigation.navigate('HistoryDay', { date: startDate });
+    else navigation.navigate('HistoryDays', { startDate, endDate: columnDays.at(-1).date });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <RangeSelector
+        value={rangeName}
+        onChange={(name) => onChangeView({ rangeName: name, periodOffset: 0 })}
+      />
+      <View style={styles.heading}>
+        <CardTitle>{t('history.zonesTitle')}</CardTitle>
+        {hasChart && <ZoneCounts days={days} />}
+      </View>
+      {hasChart && (
+        <>
+          <ZoneChart
+            columns={splitIntoColumns(days, HISTORY_RANGES[rangeName].daysPerColumn)}
+            onSelect={openColumn}
+          />
+          <ChartAxis days={days} hasFlareKey={hasFlare} />
+        </>
+      )}
+      {isLoaded && !hasChart && <EmptyPeriod isCurrent={periodOffset === 0} />}
+      {!isLoaded && (
+        <View style={styles.status}>
+          <HistoryStatus status={status} />
+        </View>
+      )}
+      <View style={styles.pager}>
+        <IconButton
+          variant="plain"
+          icon="chevron-left"
+          label={t('history.earlier')}
+          onPress={() => onChangeView({ rangeName, periodOffset: periodOffset + 1 })}
+        />
+        {hasChart && (
+          <Button
+            variant="link"
+            isSmall
+            label={t('history.showDays')}
+            onPress={() => navigation.navigate('HistoryDays', period)}
+            style={styles.listButton}
+          />
+        )}
+        <IconButton
+          variant="plain"
+          icon="chevron-right"
+          label={t('history.later')}
+          disabled={periodOffset === 0}
+          onPress={() => onChangeView({ rangeName, periodOffset: periodOffset - 1 })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.tiny },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.small,
+    minHeight: 26,
+  },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.tiny },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.gap,
+    minHeight: CHART_AREA_HEIGHT,
+  },
+  status: { justifyContent: 'center', minHeight: CHART_AREA_HEIGHT },
+  pager: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACING.gap,
+    marginTop: -SPACING.small,
+  },
+  listButton: { flexShrink: 1 },
+});

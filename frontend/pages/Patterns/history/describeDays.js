@@ -1,0 +1,42 @@
+// The text equivalents of the zone chart.
+import { countZones } from '../../../domain/history';
+import { ZONES } from '../../../domain/zone';
+import { formatDate } from '../../../locales/formatDates';
+
+/** Formats date briefly, with its year when that is not the year of today. */
+export function formatShortDate(date, today) {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayShortMonth' : 'dayShortMonthYear');
+}
+
+export function describePeriod({ startDate, endDate }, today, t) {
+  return t('history.period', {
+    start: formatShortDate(startDate, today),
+    end: formatShortDate(endDate, today),
+  });
+}
+
+export function describeDayZone({ zone, checkIns }, t) {
+  if (zone) return t(`zones.${zone}`);
+  return t(checkIns.length > 0 ? 'history.noZone' : 'history.noCheckIn');
+}
+
+function describeZoneCounts(days, t) {
+  const counts = countZones(days);
+  const parts = ZONES.filter((zone) => counts[zone] > 0).map((zone) =>
+    t('history.zoneDays', { zone: t(`zones.${zone}`), count: counts[zone] }),
+  );
+  return parts.length > 0 ? parts : [t('history.noZones')];
+}
+
+/** Returns the accessible name of a chart column of one or more days. */
+export function describeColumn(days, today, t) {
+  const parts =
+    days.length === 1
+      ? [formatDate(days[0].date, 'weekdayDayMonth'), describeDayZone(days[0], t)]
+      : [
+          describePeriod({ startDate: days[0].date, endDate: days.at(-1).date }, today, t),
+          ...describeZoneCounts(days, t),
+        ];
+  if (days.some(({ hasFlare }) => hasFlare)) parts.push(t('history.flare'));
+  return parts.join(', ');
+}

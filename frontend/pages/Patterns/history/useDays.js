@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { useToday } from '../../../context/ClockContext';
+import { useHistory, useItems } from '../../../context/RecordsContext';
+import { countDaysBetween } from '../../../domain/dates';
+import { markFlareDays } from '../../../domain/flares';
+import { buildDays } from '../../../domain/history';
+import { RECENT_DAY_COUNT } from '../../../storage/bucketLayout';
+
+/** Returns the period's `days`, each `{ date, checkIns, zone, hasFlare }`, and the `status` of useHistory. */
+export function useDays({ startDate, endDate }) {
+  const today = useToday();
+  const flares = useItems('flare');
+  const { items: checkIns, status } = useHistory('checkIn', startDate);
+  const days = useMemo(
+    () => markFlareDays(buildDays(checkIns, startDate, endDate), flares, today),
+    [checkIns, startDate, endDate, flares, today],
+  );
+  // One day of margin, because the archive's cutoff is an instant and startDate is a local date.
+  const isLoadedAtLaunch = countDaysBetween(startDate, today) < RECENT_DAY_COUNT - 1;
+  return { days, status: isLoadedAtLaunch ? 'loaded' : status };
+}
