@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { DatePickerModal } from 'react-native-paper-dates';
 import { buildFlare } from '../../../test/patternBuilders';
 import { enterText, pressControl, readStoredItems, renderApp, resumeAt } from '../../../test/renderApp';
 
@@ -14,7 +13,8 @@ async function openPatterns(options) {
 
 async function pickDate(fieldName, date) {
   await pressControl(fieldName);
-  act(() => screen.UNSAFE_getByType(DatePickerModal).props.onConfirm({ date: new Date(`${date}T00:00`) }));
+  const [picker] = screen.UNSAFE_getAllByProps({ mode: 'single' });
+  act(() => picker.props.onConfirm({ date: new Date(`${date}T00:00`) }));
 }
 
 test('a severity is enough to start a flare, and one tap ends it', async () => {
