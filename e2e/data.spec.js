@@ -81,6 +81,7 @@ test('export, delete, sign up again and restore returns every record and setting
       onboardingCompleted: true,
       ageConfirmed: true,
       matrixAxis: 'complexity',
+      pausedUntil: '2026-01-05',
     }),
   ]);
   await signIn(page, account.email);

@@ -23,14 +23,14 @@ export function validatePeriod({ startDate, endDate }, today) {
   return isTooLong ? { key: 'report.errors.tooLong', maxYearCount: MAX_YEAR_COUNT } : null;
 }
 
-/** Returns `[{ title, timesDone, localDate }]` with each task's latest title and date, oldest first. */
+/** Returns `[{ title, timesDone, localDate }]` with one entry and its latest date for each title, oldest first. */
 function summarizeCompletions(completions) {
-  const summariesByTaskId = new Map();
+  const summariesByTitle = new Map();
   for (const { taskId, title, localDate } of completions) {
-    const timesDone = (summariesByTaskId.get(taskId)?.timesDone ?? 0) + 1;
-    summariesByTaskId.set(taskId, { id: taskId, title, timesDone, localDate });
+    const timesDone = (summariesByTitle.get(title)?.timesDone ?? 0) + 1;
+    summariesByTitle.set(title, { id: taskId, title, timesDone, localDate });
   }
-  return sortByField([...summariesByTaskId.values()], 'localDate');
+  return sortByField([...summariesByTitle.values()], 'localDate');
 }
 
 /**

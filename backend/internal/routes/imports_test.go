@@ -61,18 +61,18 @@ func saveUser(member *testserver.Member, offset time.Duration, data map[string]a
 func onboardAfterExport(t *testing.T) ([]byte, *testserver.Member) {
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
-	saveUser(member, -time.Hour, map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "region": "GB"})
+	saveUser(member, -time.Hour, map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "pausedUntil": "2027-05-01", "region": "GB"})
 	content := downloadArchive(t, member)
 	deleteAccount(t, member)
 	newMember := server.SignIn(memberEmail)
-	saveUser(newMember, 0, map[string]any{"displayName": "", "region": "IE", "onboardingCompleted": true})
+	saveUser(newMember, 0, map[string]any{"displayName": "", "pausedUntil": nil, "region": "IE", "onboardingCompleted": true})
 	return content, newMember
 }
 
 func TestRestoreFillsOnlyTheSettingsThatANewAccountLeftUnset(t *testing.T) {
 	content, member := onboardAfterExport(t)
 	restoreArchive(member, content)
-	expectedFields := map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "region": "IE", "onboardingCompleted": true}
+	expectedFields := map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "pausedUntil": "2027-05-01", "region": "IE", "onboardingCompleted": true}
 	assert.Subset(t, member.GetData(api.RecordTypeUser, member.UserID), expectedFields)
 }
 

@@ -141,7 +141,7 @@ func mergeUserSettings(queries *database.Queries, userID string, archived *model
 	}
 	mergedFields := maps.Clone(*storedFields)
 	for name, value := range *archivedFields {
-		if storedValue, exists := mergedFields[name]; !exists || storedValue == "" {
+		if storedValue := mergedFields[name]; storedValue == nil || storedValue == "" {
 			mergedFields[name] = value
 		}
 	}

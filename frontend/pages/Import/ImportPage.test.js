@@ -46,7 +46,7 @@ test('a task that was imported, renamed and completed long ago is not added agai
 test('the member decides how a date with two readings is read', async () => {
   const services = await chooseCsv(buildTodoistCsv('task,Pack,1,03/05/2027'));
 
-  await pressControl('4 September', 'radio');
+  await pressControl('4 Sep', 'radio');
   await pressControl('Add 1 task');
 
   expect(await readStoredItems(services, 'task')).toMatchObject([{ dueDate: '2027-05-03' }]);

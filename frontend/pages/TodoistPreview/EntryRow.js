@@ -49,5 +49,5 @@ export function EntryRow({ task, remarks }) {
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: 2, minHeight: 58, paddingVertical: SPACING.gap },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import escapeHtml from 'escape-html';
+import { formatDate } from '../../../locales/formatDates';
 import { i18n } from '../../../locales/i18n';
 
 class Markup {
@@ -26,7 +25,7 @@ export function translate(key, parameters) {
 }
 
 export function formatShortDate(date) {
-  return format(parseISO(date), translate('datePattern'));
+  return formatDate(date, 'dayShortMonthYear');
 }
 
 /** Renders a member's text with its line breaks and its own writing direction. */

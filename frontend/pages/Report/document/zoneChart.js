@@ -5,7 +5,7 @@ import { formatShortDate, markup, translate } from './markup';
 import { COLORS } from './styleSheet';
 
 const WIDTH = 680;
-const HEIGHT = 84;
+const HEIGHT = 110;
 const FLARE_MARK = { y: HEIGHT + 5, height: 4 };
 const MAX_COLUMN_COUNT = 105;
 // Height repeats what colour says, so that the chart survives a black-and-white printer.
