@@ -3,6 +3,8 @@ import { isRecurring, isRoutineDue } from './recurrence';
 import { compareValues } from './sorting';
 import { compareTasks, isTaskDone } from './tasks';
 
+const PREVIEW_TASK_COUNT = 3;
+
 /** In reading order. `fields` are the task fields that put a task in the quadrant. */
 export const QUADRANTS = [
   { id: 'urgentLow', fields: { urgent: true, load: 'low' } },
@@ -47,6 +49,11 @@ export function groupByQuadrant(tasks, today) {
   const tasksByQuadrant = Object.fromEntries(QUADRANTS.map(({ id }) => [id, []]));
   for (const task of listOpenTasks(tasks, today)) tasksByQuadrant[getTaskQuadrant(task).id].push(task);
   return tasksByQuadrant;
+}
+
+/** Returns those of a quadrant's ordered tasks that the matrix shows. */
+export function listPreviewTasks(tasks, today) {
+  return tasks.slice(0, PREVIEW_TASK_COUNT).filter((task) => getTaskState(task, today) !== 'done');
 }
 
 export function moveTask(task, quadrant) {

@@ -75,7 +75,7 @@ export const TaskCard = memo(function TaskCard({ task, isCompact, onMoveRequest,
         <Text
           variant={isCompact ? 'secondary' : 'bodyStrong'}
           color={isDone ? colors.textSecondary : colors.text}
-          numberOfLines={isCompact ? 2 : 4}
+          numberOfLines={isCompact ? 3 : 4}
         >
           {task.title}
         </Text>

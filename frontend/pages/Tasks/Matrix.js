@@ -6,7 +6,7 @@ import { useQuadrants } from '../../components/planning/useQuadrants';
 import { Text } from '../../components/Text';
 import { useToday } from '../../context/ClockContext';
 import { useItems } from '../../context/RecordsContext';
-import { groupByQuadrant } from '../../domain/matrix';
+import { groupByQuadrant, listPreviewTasks } from '../../domain/matrix';
 import { SPACING } from '../../styles/tokens';
 import { Quadrant } from './Quadrant';
 import { useMatrixDrag } from './useMatrixDrag';
@@ -34,7 +34,8 @@ export function Matrix({ onAddRequest }) {
           <Quadrant
             key={quadrant.id}
             quadrant={quadrant}
-            tasks={tasksByQuadrant[quadrant.id]}
+            shownTasks={listPreviewTasks(tasksByQuadrant[quadrant.id], today)}
+            taskCount={tasksByQuadrant[quadrant.id].length}
             isCompact={isCompact}
             drag={drag}
             onAddRequest={onAddRequest}

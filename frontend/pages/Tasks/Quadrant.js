@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -6,23 +8,25 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useToday } from '../../context/ClockContext';
 import { useTheme } from '../../context/ThemeContext';
-import { getTaskState } from '../../domain/matrix';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { DraggableTask } from './DraggableTask';
 
-const SHOWN_TASK_COUNT = 3;
-
 /** A quadrant's first tasks. Its header opens the full list, which also has the routines that are done. */
-export function Quadrant({ quadrant, tasks, isCompact, drag, onAddRequest, onMoveRequest }) {
+export const Quadrant = memo(function Quadrant({
+  quadrant,
+  shownTasks,
+  taskCount,
+  isCompact,
+  drag,
+  onAddRequest,
+  onMoveRequest,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
   const { id, name, icon, tone } = quadrant;
   const { text: color, container } = useTheme().colors.tones[tone];
   const { sourceId, targetId, quadrantRefs } = drag;
-  const shownTasks = tasks.slice(0, SHOWN_TASK_COUNT).filter((task) => getTaskState(task, today) !== 'done');
   const openList = () => navigation.navigate('OpenTasks', { quadrantId: id });
 
   const stackingStyle = useAnimatedStyle(() => ({ zIndex: sourceId.get() === id ? 1 : 0 }));
@@ -46,7 +50,7 @@ export function Quadrant({ quadrant, tasks, isCompact, drag, onAddRequest, onMov
         style={[styles.highlight, { borderColor: color }, highlightStyle]}
       />
       <Touchable
-        aria-label={t('matrix.openQuadrant', { quadrant: name, count: tasks.length })}
+        aria-label={t('matrix.openQuadrant', { quadrant: name, count: taskCount })}
         onPress={openList}
         style={styles.header}
       >
@@ -74,17 +78,17 @@ export function Quadrant({ quadrant, tasks, isCompact, drag, onAddRequest, onMov
           onMoveRequest={onMoveRequest}
         />
       ))}
-      {tasks.length > shownTasks.length && (
+      {taskCount > shownTasks.length && (
         <Button
           variant="link"
           tone={tone}
           isSmall
-          label={t('matrix.seeAll', { count: tasks.length })}
+          label={t('matrix.seeAll', { count: taskCount })}
           onPress={openList}
           style={styles.seeAll}
         />
       )}
-      {tasks.length === 0 && (
+      {taskCount === 0 && (
         <Touchable
           aria-label={t('matrix.addTo', { quadrant: name })}
           onPress={() => onAddRequest(quadrant.fields)}
@@ -95,7 +99,7 @@ export function Quadrant({ quadrant, tasks, isCompact, drag, onAddRequest, onMov
       )}
     </Animated.View>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   quadrant: { gap: 6, padding: SPACING.small, borderRadius: RADIUS.card },
