@@ -45,10 +45,11 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.gap,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: BUTTON_HEIGHT,
-    padding: 2,
+    padding: SPACING.small,
     borderRadius: RADIUS.option,
   },
 });
