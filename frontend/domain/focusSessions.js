@@ -23,6 +23,8 @@ export function findRunningSession(sessions, tasks, now, dayStartTime) {
     'startedAt',
   ).at(-1);
   if (!session || isAbandoned(session, now)) return undefined;
+  // Two phones can each leave one open. Ending the later one must not bring back the earlier.
+  if (sessions.some(({ startedAt }) => startedAt > session.startedAt)) return undefined;
   const task = tasks.find(({ id }) => id === session.taskId);
   // A routine done on the session's date reopens at rollover, and its session does not.
   const startDate = getLocalDate(session.startedAt, dayStartTime);

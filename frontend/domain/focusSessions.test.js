@@ -22,6 +22,13 @@ test.each([
   ).toBeUndefined();
 });
 
+test('an open session is not running once a later one has ended', () => {
+  const laterTime = createTime('22:30').toISOString();
+  const laterSession = { ...SESSION, id: 'later', startedAt: laterTime, endedAt: laterTime };
+
+  expect(findRunningSession([SESSION, laterSession], [buildTask()], NEXT_MORNING)).toBeUndefined();
+});
+
 test('starting a session ends the open one', () => {
   const changes = startSession({
     taskId: 'next',

@@ -12,6 +12,7 @@ export function useTaskSubtitle(task) {
   const { t } = useTranslation();
   const today = useToday();
   const { lastDoneDate, steps = [] } = task;
+  const doneCount = countDoneSteps(steps);
   // This subscribes to one completion, so that completing another task renders nothing here.
   const lastCompletion = useItem('taskCompletion', getCompletionId(task.id, lastDoneDate));
 
@@ -23,7 +24,8 @@ export function useTaskSubtitle(task) {
 
   return [
     isEssentialTask(task) && lastDoneDate ? describeLastDone() : describeSchedule(task, today, t),
-    steps.length > 0 && t('tasks.stepProgress', { doneCount: countDoneSteps(steps), count: steps.length }),
+    steps.length > 0 &&
+      t(doneCount > 0 ? 'tasks.stepProgress' : 'tasks.stepCount', { doneCount, count: steps.length }),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -17,8 +17,6 @@ export function BodyDoubleRequest({ task }) {
   return (
     <>
       <SectionHeader title={t('focus.company')} />
-      {/* The key discards an edited message, which could still hold the title. */}
-      <ContactRequestList key={message} role="bodyDouble" message={message} />
       {hasBodyDouble && (
         <ListRow
           leading={
@@ -31,6 +29,8 @@ export function BodyDoubleRequest({ task }) {
           title={t('focus.shareTitle')}
         />
       )}
+      {/* The key discards an edited message, which could still hold the title. */}
+      <ContactRequestList key={message} role="bodyDouble" message={message} />
     </>
   );
 }

@@ -34,11 +34,12 @@ export function StepFields({ steps, onChange }) {
               autoFocus={index === addedIndex}
               style={styles.text}
             />
-            {index > 0 && (
+            {steps.length > 1 && (
               <IconButton
                 icon="arrow-up"
                 variant="plain"
                 label={t('taskEditor.moveStepUp', { position: index + 1 })}
+                disabled={index === 0}
                 onPress={() => onChange(moveStepUp(steps, index))}
                 style={styles.button}
               />
