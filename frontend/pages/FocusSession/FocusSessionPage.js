@@ -28,9 +28,12 @@ function RunningSession({ session, task, header, isLeaving, leaveAfter }) {
   const { steps = [] } = task;
   const stepIndex = steps.findIndex(({ done }) => !done);
   const lastDoneIndex = steps.findLastIndex(({ done }) => done);
+  const [hasMarkedStep, setHasMarkedStep] = useState(false);
+  const hasCarriedOn = hasMarkedStep || Boolean(session.timerEndsAt);
 
   function markStep(index, done) {
     playTap();
+    setHasMarkedStep(true);
     write([saveItem('task', { ...task, steps: updateStep(steps, index, { done }) })]);
   }
 
@@ -70,7 +73,7 @@ function RunningSession({ session, task, header, isLeaving, leaveAfter }) {
         </>
       }
     >
-      <OverspendNote task={task} />
+      {!hasCarriedOn && <OverspendNote task={task} />}
       <CurrentStep task={task} stepIndex={stepIndex} />
       <TimerCard session={session} />
       <BodyDoubleRequest task={task} />

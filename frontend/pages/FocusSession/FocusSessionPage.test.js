@@ -93,6 +93,14 @@ test('tapping the notification opens the session', async () => {
   expect(await screen.findByText('Timer ended')).toBeOnTheScreen();
 });
 
+test('a notification of a session that has ended says so', async () => {
+  const { notifications } = await renderApp();
+
+  act(() => notifications.emitResponse({ data: { isFocusTimer: true } }));
+
+  expect(await screen.findByText('This session has ended')).toBeOnTheScreen();
+});
+
 test('the timer runs without the notification permission, and says so', async () => {
   await startTask({ services: { notifications: createFakeNotifications({ promptAnswer: 'denied' }) } });
 

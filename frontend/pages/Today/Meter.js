@@ -24,7 +24,7 @@ export function Meter({ icon, label, valueText, fraction, cardColors }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   label: { flex: 1 },
-  track: { width: '36%', height: 10, borderRadius: RADIUS.round, overflow: 'hidden' },
+  track: { width: '30%', height: 10, borderRadius: RADIUS.round, overflow: 'hidden' },
   bar: { height: '100%', borderRadius: RADIUS.round },
   value: { minWidth: 44 },
 });
