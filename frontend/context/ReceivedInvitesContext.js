@@ -34,11 +34,12 @@ export function ReceivedInvitesProvider({ children }) {
   );
 
   const refreshInvites = useCallback(async () => {
+    // A page stays mounted while it closes after sign-out.
+    if (!store) return;
     const requestRevision = ++revision.current;
     const response = await listReceivedInvites(client).catch(() => null);
     if (response && requestRevision === revision.current) storeInvites(() => response.invites);
-    return Boolean(response);
-  }, [client, storeInvites]);
+  }, [store, client, storeInvites]);
 
   const changeInvite = useCallback(
     async (sendRequest) => {
@@ -58,7 +59,7 @@ export function ReceivedInvitesProvider({ children }) {
 }
 
 /**
- * Returns `{ invites, refreshInvites, changeInvite }`. refreshInvites resolves with whether it succeeded.
+ * Returns `{ invites, refreshInvites, changeInvite }`. refreshInvites keeps the copy when it fails.
  * changeInvite(sendRequest) stores the invite that sendRequest(client) resolves with, and rejects as it does.
  */
 export function useReceivedInvites() {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { claimInvite } from '../../api/receivedInvites';
 import { useReceivedInvites } from '../../context/ReceivedInvitesContext';
+import { useSession } from '../../context/SessionContext';
 
 /**
  * Links the invite of token, which may be undefined, to this account.
@@ -8,11 +9,12 @@ import { useReceivedInvites } from '../../context/ReceivedInvitesContext';
  */
 export function useInviteLink(token) {
   const { changeInvite } = useReceivedInvites();
+  const isSignedIn = useSession().status === 'signedIn';
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    if (!token) return undefined;
+    if (!token || !isSignedIn) return undefined;
     let isCurrent = true;
     const finishWith = (fields) => isCurrent && setResult({ token, attemptCount, ...fields });
     changeInvite((client) => claimInvite(client, token)).then(
@@ -22,7 +24,7 @@ export function useInviteLink(token) {
     return () => {
       isCurrent = false;
     };
-  }, [token, attemptCount, changeInvite]);
+  }, [token, isSignedIn, attemptCount, changeInvite]);
 
   const isFinished = result?.token === token && result?.attemptCount === attemptCount;
   return {
