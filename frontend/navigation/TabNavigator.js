@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { PageErrorBoundary } from '../components/errors/PageErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -30,6 +31,7 @@ const TABS = [
 export function TabNavigator() {
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <PageErrorBoundary>{children}</PageErrorBoundary>}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(barProps) => <TabBar {...barProps} />}
     >
