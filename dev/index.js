@@ -1,11 +1,12 @@
 // The development entry: the same App as the release, with stand-ins handed in.
-import { registerRootComponent } from 'expo';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import App from 'frontend/App';
 import { deviceServices } from 'frontend/services/deviceServices';
 import { createFakeBilling } from 'frontend/test/fakeBilling';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './standIns/browserServices';
+import { expoGoNotifications } from './standIns/expoGoNotifications';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -18,6 +19,7 @@ function getApiUrl() {
 const services = {
   ...deviceServices,
   ...(isBrowser && createBrowserServices()),
+  ...(isRunningInExpoGo() && { notifications: expoGoNotifications }),
   billing: createFakeBilling(),
   http: { baseURL: getApiUrl() },
 };

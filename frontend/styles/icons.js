@@ -13,6 +13,10 @@ const DIMENSION_ICONS = {
   fatigue: 'battery-low',
 };
 
+export function getLoadIcon(isQuestTheme) {
+  return isQuestTheme ? 'lightning-bolt' : 'silverware-spoon';
+}
+
 export function getDimensionIcon(dimensionId) {
   return DIMENSION_ICONS[dimensionId] ?? 'star-four-points-outline';
 }

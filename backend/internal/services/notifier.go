@@ -129,9 +129,10 @@ func (n *Notifier) buildPushMessage(invite *models.Invite, message contactMessag
 		kind = shareLink
 	}
 	pushMessage := notify.Message{
-		Title: "Evenkeel",
-		Body:  message.pushText,
-		Data:  map[string]string{"kind": string(message.kind), "inviteId": invite.ID, "url": n.Links.buildURL(invite.ID, kind)},
+		Title:            "Evenkeel",
+		AndroidChannelID: "contacts",
+		Body:             message.pushText,
+		Data:             map[string]string{"kind": string(message.kind), "inviteId": invite.ID, "url": n.Links.buildURL(invite.ID, kind)},
 	}
 	if message.kind == models.NotificationSupportRequest {
 		pushMessage.TimeToLive = supportRequestTimeToLive

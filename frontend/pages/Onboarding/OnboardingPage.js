@@ -13,7 +13,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { STEPS } from './steps';
 
-export function OnboardingPage() {
+export function OnboardingPage({ navigation }) {
   const { t } = useTranslation();
   const { updateUser } = useRecordWriter();
   const [stepIndex, setStepIndex] = useState(0);
@@ -40,8 +40,8 @@ export function OnboardingPage() {
       header={
         <PageHeader
           title={t('onboarding.title')}
-          exit={stepIndex > 0 ? 'back' : 'none'}
-          onExit={goToPreviousStep}
+          exit={stepIndex > 0 || navigation.canGoBack() ? 'back' : 'none'}
+          onExit={stepIndex > 0 ? goToPreviousStep : undefined}
         />
       }
       footer={

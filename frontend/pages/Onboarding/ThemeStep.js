@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useSubscription } from '../../hooks/useSubscription';
 import { QUEST_LANGUAGE, STANDARD_LANGUAGE } from '../../locales/i18n';
+import { getLoadIcon } from '../../styles/icons';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Meter } from '../Today/Meter';
 
@@ -43,7 +44,7 @@ function ThemePreview({ theme }) {
         cardColors={cardColors}
       />
       <Meter
-        icon={isQuestTheme ? 'lightning-bolt' : 'silverware-spoon'}
+        icon={getLoadIcon(isQuestTheme)}
         label={translateInTheme('today.loadLeft')}
         valueText={t('today.loadFraction', { remaining, budget })}
         fraction={remaining / budget}

@@ -8,7 +8,9 @@ import { SubscriptionRow } from '../../components/settings/SubscriptionRow';
 import { QuestThemeRow } from '../../components/subscription/QuestThemeRow';
 import { useUser } from '../../context/RecordsContext';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
+import { useIsQuestTheme } from '../../hooks/useSubscription';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { getLoadIcon } from '../../styles/icons';
 import { AccountCard } from './AccountCard';
 import { AppearanceRow, IdentityTagsRow, MatrixAxisRow, RegionRow } from './choiceRows';
 import { SignOutRow } from './SignOutRow';
@@ -28,6 +30,7 @@ export function SettingsPage() {
   const { loadBudget } = useUser();
   const reminderStatus = useReminderStatus();
   const syncStatus = useSyncStatus();
+  const isQuestTheme = useIsQuestTheme();
   const getRowProps = (routeName, subtitleKey = `settings.${routeName}.detail`) => ({
     routeName,
     title: t(`settings.${routeName}.title`),
@@ -49,7 +52,7 @@ export function SettingsPage() {
         <MatrixAxisRow />
         <LinkRow
           routeName="LoadBudget"
-          icon="silverware-spoon"
+          icon={getLoadIcon(isQuestTheme)}
           title={t('loadBudget.title')}
           subtitle={t('loadBudget.summary', loadBudget)}
         />

@@ -13,7 +13,7 @@ import { computeRemainingLoad } from '../../domain/dayPlan';
 import { computeCapacity } from '../../domain/zone';
 import { useIsQuestTheme } from '../../hooks/useSubscription';
 import { useTodayItems } from '../../hooks/useTodayItems';
-import { ZONE_ICONS } from '../../styles/icons';
+import { ZONE_ICONS, getLoadIcon } from '../../styles/icons';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Meter } from './Meter';
 import { ZoneBadge } from './ZoneBadge';
@@ -35,7 +35,7 @@ function Meters({ zone, capacity, cardColors }) {
         />
       )}
       <Meter
-        icon={isQuestTheme ? 'lightning-bolt' : 'silverware-spoon'}
+        icon={getLoadIcon(isQuestTheme)}
         label={t('today.loadLeft')}
         valueText={t('today.loadFraction', { remaining, budget })}
         fraction={budget > 0 ? remaining / budget : 0}
