@@ -6,7 +6,7 @@ import { getDayCode } from './dailyHistory';
 const FLARE_DETAILS = [
   { severity: 4, triggers: ['Short sleep', 'Crowds'], notes: 'Market day, then the late train home.' },
   { severity: 3, triggers: ['Short sleep', 'Skipped lunch'], notes: '' },
-  { severity: 3, triggers: ['crowds', 'Short sleep'], notes: 'Eased once the flat was quiet.' },
+  { severity: 3, triggers: ['Crowds', 'Short sleep'], notes: 'Eased once the flat was quiet.' },
   { severity: 2, triggers: ['Weather change'], notes: '' },
   { severity: 5, triggers: ['Short sleep', 'Skipped lunch', 'Crowds'], notes: 'Priya brought food.' },
 ];

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/layout/Page';
@@ -32,7 +32,7 @@ export function PatternsPage() {
   const { canRead } = useSubscription();
   const flares = useItems('flare');
   const [view, setView] = useState({ rangeName: 'fourWeeks', periodOffset: 0 });
-  const period = getPeriod(view.rangeName, today, view.periodOffset);
+  const period = useMemo(() => getPeriod(view.rangeName, today, view.periodOffset), [view, today]);
   const { days, status } = useDays(period);
   const subtitle =
     view.periodOffset === 0

@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   bar: { height: BAR_HEIGHT, borderRadius: RADIUS.round },
 });

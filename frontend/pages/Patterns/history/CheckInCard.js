@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
 import { Collapsible } from '../../../components/Collapsible';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Note } from '../../../components/Note';
 import { Text } from '../../../components/Text';
 import { describeAnswer } from '../../../components/zone/describeAnswer';
-import { DimensionTiles } from '../../../components/zone/DimensionTiles';
 import { useTheme } from '../../../context/ThemeContext';
 import { toTimeOfDay } from '../../../domain/dates';
-import { getEffectiveZone } from '../../../domain/zone';
+import { computeZone, getEffectiveZone } from '../../../domain/zone';
+import { useQuestionnaire } from '../../../hooks/useQuestionnaire';
 import { useRecordWriter } from '../../../hooks/useRecordWriter';
-import { ZONE_ICONS } from '../../../styles/icons';
+import { ZONE_ICONS, getDimensionIcon } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
 import { CardTitle } from '../CardTitle';
 
@@ -24,6 +25,32 @@ function AnswerRow({ answer }) {
         {answer.text ?? t('historyDay.removedQuestion')}
       </Text>
       <Text variant="label">{describeAnswer(answer, t)}</Text>
+    </View>
+  );
+}
+
+function StrainedDimensions({ dimensionScores }) {
+  const { t } = useTranslation();
+  const strainedDimensions = useQuestionnaire()
+    .filter(({ dimension }) => dimension.id in dimensionScores)
+    .map(({ dimension: { id, name, stopThreshold } }) => ({
+      id,
+      name,
+      zone: computeZone([{ score: dimensionScores[id], stopThreshold }]),
+    }))
+    .filter(({ zone }) => zone !== 'GO');
+  if (strainedDimensions.length === 0) return null;
+  return (
+    <View style={styles.chips}>
+      {strainedDimensions.map(({ id, name, zone }) => (
+        <Chip
+          key={id}
+          tone={zone}
+          icon={getDimensionIcon(id)}
+          label={t('historyDay.strained', { name })}
+          style={styles.chip}
+        />
+      ))}
     </View>
   );
 }
@@ -65,9 +92,7 @@ export function CheckInCard({ checkIn }) {
           <Text>{t('common.quoted', { text: wentWell })}</Text>
         </View>
       )}
-      <View style={styles.tiles}>
-        <DimensionTiles dimensionScores={dimensionScores} />
-      </View>
+      <StrainedDimensions dimensionScores={dimensionScores} />
       {answers.length > 0 && (
         <Collapsible
           icon="format-list-checks"
@@ -86,6 +111,6 @@ export function CheckInCard({ checkIn }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   text: { flex: 1 },
-  // Five tiles fit one row only with the card's padding.
-  tiles: { marginHorizontal: -SPACING.card },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  chip: { maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
@@ -66,7 +66,7 @@ function TrendRow({ trend, width, flarePath }) {
 }
 
 /** One line for each dimension with a score in days, on the zone chart's axis. */
-export function TrendsCard({ days, rangeName }) {
+export const TrendsCard = memo(function TrendsCard({ days, rangeName }) {
   const { t } = useTranslation();
   const questionnaire = useQuestionnaire();
   const width = useChartWidth();
@@ -91,7 +91,7 @@ export function TrendsCard({ days, rangeName }) {
       <ChartAxis days={days} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   trend: { gap: SPACING.tiny },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -7,12 +8,14 @@ import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useToday } from '../../../context/ClockContext';
 import { HISTORY_RANGES, countZones, splitIntoColumns } from '../../../domain/history';
 import { ZONE_ICONS } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
 import { CardTitle } from '../CardTitle';
 import { HistoryStatus } from '../HistoryStatus';
 import { ChartAxis } from './ChartAxis';
+import { describePeriod } from './describeDays';
 import { RangeSelector } from './RangeSelector';
 import { ZoneChart } from './ZoneChart';
 
@@ -51,10 +54,12 @@ function EmptyPeriod({ isCurrent }) {
 }
 
 /** The zone chart with its controls. view is `{ rangeName, periodOffset }`. */
-export function ZonesCard({ view, onChangeView, period, days, status }) {
+export const ZonesCard = memo(function ZonesCard({ view, onChangeView, period, days, status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const { rangeName, periodOffset } = view;
+  const { daysPerColumn } = HISTORY_RANGES[rangeName];
   const hasFlare = days.some((day) => day.hasFlare);
   const isLoaded = status === 'loaded';
   const hasChart = isLoaded && (hasFlare || days.some(({ checkIns }) => checkIns.length > 0));
@@ -77,11 +82,13 @@ export function ZonesCard({ view, onChangeView, period, days, status }) {
       </View>
       {hasChart && (
         <>
-          <ZoneChart
-            columns={splitIntoColumns(days, HISTORY_RANGES[rangeName].daysPerColumn)}
-            onSelect={openColumn}
-          />
+          <ZoneChart columns={splitIntoColumns(days, daysPerColumn)} onSelect={openColumn} />
           <ChartAxis days={days} hasFlareKey={hasFlare} />
+          {daysPerColumn > 1 && (
+            <Text variant="caption" align="center">
+              {t('history.columnHint', { count: daysPerColumn })}
+            </Text>
+          )}
         </>
       )}
       {isLoaded && !hasChart && <EmptyPeriod isCurrent={periodOffset === 0} />}
@@ -97,14 +104,18 @@ export function ZonesCard({ view, onChangeView, period, days, status }) {
           label={t('history.earlier')}
           onPress={() => onChangeView({ rangeName, periodOffset: periodOffset + 1 })}
         />
-        {hasChart && (
+        {hasChart ? (
           <Button
             variant="link"
             isSmall
             label={t('history.showDays')}
             onPress={() => navigation.navigate('HistoryDays', period)}
-            style={styles.listButton}
+            style={styles.pagerLabel}
           />
+        ) : (
+          <Text variant="caption" align="center" style={styles.pagerLabel}>
+            {describePeriod(period, today, t)}
+          </Text>
         )}
         <IconButton
           variant="plain"
@@ -116,7 +127,7 @@ export function ZonesCard({ view, onChangeView, period, days, status }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.tiny },
@@ -137,10 +148,11 @@ const styles = StyleSheet.create({
   },
   status: { justifyContent: 'center', minHeight: CHART_AREA_HEIGHT },
   pager: {
+    alignItems: 'center',
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginHorizontal: -SPACING.gap,
     marginTop: -SPACING.small,
   },
-  listButton: { flexShrink: 1 },
+  pagerLabel: { flexShrink: 1 },
 });

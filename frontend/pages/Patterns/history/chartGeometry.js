@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { SPACING } from '../../../styles/tokens';
 
 const CARD_BORDER_WIDTH = 1;
+const DOT_RADIUS = 2;
 
 /** Returns the width inside a card. It is known on the first render, and the same for every chart. */
 export function useChartWidth() {
@@ -49,5 +50,11 @@ export function buildLinePath(points) {
 }
 
 function buildDotPath({ x, y }) {
-  return buildBarPath({ x: x - 1, y: y - 1, width: 2, height: 2, maxRadius: 1 });
+  return buildBarPath({
+    x: x - DOT_RADIUS,
+    y: y - DOT_RADIUS,
+    width: 2 * DOT_RADIUS,
+    height: 2 * DOT_RADIUS,
+    maxRadius: DOT_RADIUS,
+  });
 }

@@ -3,15 +3,20 @@ import { countZones } from '../../../domain/history';
 import { ZONES } from '../../../domain/zone';
 import { formatDate } from '../../../locales/formatDates';
 
+function getShortPatternName(date, today) {
+  return date.slice(0, 4) === today.slice(0, 4) ? 'dayShortMonth' : 'dayShortMonthYear';
+}
+
 /** Formats date briefly, with its year when that is not the year of today. */
 export function formatShortDate(date, today) {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayShortMonth' : 'dayShortMonthYear');
+  return formatDate(date, getShortPatternName(date, today));
 }
 
 export function describePeriod({ startDate, endDate }, today, t) {
+  const patternName = getShortPatternName(startDate, today);
   return t('history.period', {
-    start: formatShortDate(startDate, today),
-    end: formatShortDate(endDate, today),
+    start: formatDate(startDate, patternName),
+    end: formatDate(endDate, patternName),
   });
 }
 

@@ -10,12 +10,12 @@ import { RECENT_DAY_COUNT } from '../../../storage/bucketLayout';
 export function useDays({ startDate, endDate }) {
   const today = useToday();
   const flares = useItems('flare');
-  const { items: checkIns, status } = useHistory('checkIn', startDate);
+  // One day of margin, because the archive's cutoff is an instant and startDate is a local date.
+  const isLoadedAtLaunch = countDaysBetween(startDate, today) < RECENT_DAY_COUNT - 1;
+  const { items: checkIns, status } = useHistory('checkIn', isLoadedAtLaunch ? today : startDate);
   const days = useMemo(
     () => markFlareDays(buildDays(checkIns, startDate, endDate), flares, today),
     [checkIns, startDate, endDate, flares, today],
   );
-  // One day of margin, because the archive's cutoff is an instant and startDate is a local date.
-  const isLoadedAtLaunch = countDaysBetween(startDate, today) < RECENT_DAY_COUNT - 1;
   return { days, status: isLoadedAtLaunch ? 'loaded' : status };
 }
