@@ -5,10 +5,14 @@ import App from 'frontend/App';
 import { deviceServices } from 'frontend/services/deviceServices';
 import { createFakeBilling } from 'frontend/test/fakeBilling';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { createBrowserServices } from './standIns/browserServices';
 import { expoGoNotifications } from './standIns/expoGoNotifications';
 
 const isBrowser = Platform.OS === 'web';
+
+// This is the default on a phone. In a browser it takes inactive tabs out of the focus order.
+enableScreens();
 
 /** `npm run dev` serves the API on Expo's host, on the port below Expo's. */
 function getApiUrl() {

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.large },
   small: { paddingHorizontal: SPACING.card },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

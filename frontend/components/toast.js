@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     borderRadius: RADIUS.option,
   },
-  message: { flex: 1, paddingVertical: SPACING.small },
+  message: { flex: 1, marginVertical: SPACING.small },
   action: { justifyContent: 'center' },
 });

@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { ErrorBoundary } from '../components/errors/ErrorBoundary';
+import { renderScreenLayout } from '../components/errors/PageErrorBoundary';
 import { ToastHost } from '../components/toast';
 import { useDeviceValue } from '../context/DeviceValuesContext';
 import { ReceivedInvitesProvider } from '../context/ReceivedInvitesContext';
@@ -43,22 +45,27 @@ export function RootNavigator({ onReady }) {
     animation: theme.reduceMotion ? 'none' : 'default',
   };
 
+  const navigator = (
+    <NavigationContainer theme={navigationTheme} onReady={onReady}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
+        {/* A new navigationKey closes every page of the previous stage or account. */}
+        <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
+          {Object.entries(screens).map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+      <AppEffects />
+    </NavigationContainer>
+  );
+
   return (
     <PaperProvider theme={paperTheme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <ReceivedInvitesProvider>
-        <NavigationContainer theme={navigationTheme} onReady={onReady}>
-          <Stack.Navigator screenOptions={screenOptions}>
-            {/* A new navigationKey closes every page of the previous stage or account. */}
-            <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
-              {Object.entries(screens).map(([name, getComponent]) => (
-                <Stack.Screen key={name} name={name} getComponent={getComponent} />
-              ))}
-            </Stack.Group>
-          </Stack.Navigator>
-          <AppEffects />
-        </NavigationContainer>
-      </ReceivedInvitesProvider>
+      {/* Support does not need the provider, so the pages outlast its failure. */}
+      <ErrorBoundary renderFallback={() => navigator}>
+        <ReceivedInvitesProvider>{navigator}</ReceivedInvitesProvider>
+      </ErrorBoundary>
       <ToastHost />
     </PaperProvider>
   );

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { PageErrorBoundary } from '../components/errors/PageErrorBoundary';
+import { renderScreenLayout } from '../components/errors/PageErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -31,7 +31,7 @@ const TABS = [
 export function TabNavigator() {
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <PageErrorBoundary>{children}</PageErrorBoundary>}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(barProps) => <TabBar {...barProps} />}
     >

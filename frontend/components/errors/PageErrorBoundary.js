@@ -27,6 +27,6 @@ function PageError({ onRetry }) {
 }
 
 /** A navigator's `screenLayout`: a page that throws is replaced, and every other page keeps working. */
-export function PageErrorBoundary({ children }) {
+export function renderScreenLayout({ children }) {
   return <ErrorBoundary renderFallback={(retry) => <PageError onRetry={retry} />}>{children}</ErrorBoundary>;
 }

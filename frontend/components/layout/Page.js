@@ -24,6 +24,7 @@ export function Page({ header, hero, footer, isScrollable = true, isTab, scrollK
       {isScrollable ? (
         <KeyboardAwareScrollView
           key={scrollKey}
+          bounces={!hero}
           bottomOffset={footerHeight + SPACING.large}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: SPACING.page + (footer ? 0 : bottomInset) }}

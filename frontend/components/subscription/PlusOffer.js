@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { usePurchase } from '../../hooks/usePurchase';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Button } from '../Button';
-import { GradientHero } from '../layout/GradientHero';
+import { GradientHeader, GradientHero } from '../layout/GradientHero';
 import { Page } from '../layout/Page';
 import { Text } from '../Text';
 import { ZoneBackground } from '../zone/ZoneBackground';
@@ -76,7 +76,7 @@ export function PlusOffer({ header, isTab }) {
   );
 
   return (
-    <Page header={header} hero={hero} footer={footer} isTab={isTab}>
+    <Page header={header ?? <GradientHeader />} hero={hero} footer={footer} isTab={isTab}>
       {header && (
         <ZoneBackground zone="GO" capacity={70} style={styles.card}>
           <Headline titleVariant="cardTitle" taglineVariant="secondary" />

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
-import { GradientHero } from '../../components/layout/GradientHero';
+import { GradientHeader, GradientHero } from '../../components/layout/GradientHero';
 import { Page } from '../../components/layout/Page';
 import { ZonePickerModal } from '../../components/modals/ZonePickerModal';
 import { Text } from '../../components/Text';
@@ -39,13 +39,9 @@ export function ZoneResultPage({ navigation, route }) {
 
   return (
     <Page
+      header={<GradientHeader exit="none" />}
       hero={
-        <GradientHero
-          zone={zone}
-          capacity={computeCapacity(checkIn) ?? undefined}
-          exit="none"
-          contentStyle={styles.hero}
-        >
+        <GradientHero zone={zone} capacity={computeCapacity(checkIn) ?? undefined} contentStyle={styles.hero}>
           <Icon name={ZONE_ICONS[zoneName]} size={56} color={heroColors.accent} />
           <Text variant="display" color={heroColors.text} align="center">
             {t(`zones.${zoneName}`)}
@@ -93,5 +89,5 @@ export function ZoneResultPage({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', marginTop: -36 },
+  hero: { alignItems: 'center' },
 });
