@@ -5,6 +5,7 @@ import { mergeServerRecord } from '../domain/recordVersions';
 import { RecordStore } from '../storage/RecordStore';
 import { loadSession, removeSession, saveSession } from '../storage/sessionStorage';
 import { useServices } from './ServicesContext';
+import { useDeletionCheck } from './useDeletionCheck';
 import { useRevocationQueue } from './useRevocationQueue';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -79,6 +80,7 @@ export function SessionProvider({ children }) {
     }
     return createApiClient(services.http, { token, onError: handleError });
   }, [services, token, updateSession, endSession]);
+  useDeletionCheck(client, Boolean(session?.isExpired));
 
   const signIn = useCallback(
     async (email, code) => {
@@ -91,6 +93,8 @@ export function SessionProvider({ children }) {
       const accountStore =
         store?.userId === userId ? store : await RecordStore.open({ storage, clock, userId });
       await accountStore.updateRecords((cache) => [mergeServerRecord(cache.getRecord(user), user)]);
+      // Another account's expired session ends here, as it would by signing out.
+      if (store && store !== accountStore) await store.erase({ keepPending: true });
       const newSession = { token, userId, email, renewedAt: clock.now().toISOString(), isExpired: false };
       setAccount({ status: 'signedIn', session: newSession, store: accountStore });
     },
