@@ -6,8 +6,9 @@ import { isPausedOn } from './pause';
 export const SNOOZE_MINUTES = 30;
 
 const ID_PREFIX = 'check-in:';
-// iOS keeps 64 pending notifications. 18 days of 3 reminders leave 10 for other features.
-const RESUMED_DAY_COUNT = 18;
+// iOS keeps 64 pending notifications, and 18 dates of 3 reminders leave 10 for other features.
+// Two weeks of consecutive dates come first. The rest are spread out, for a member who stays away.
+const DATED_DAY_OFFSETS = [...Array(14).keys(), 20, 34, 62, 90];
 
 export function isReminderId(id) {
   return id.startsWith(ID_PREFIX);
@@ -24,23 +25,32 @@ function listCheckInTimes({ checkinTimes }) {
   }));
 }
 
-function buildDailyReminders(user) {
-  return listCheckInTimes(user).map(({ kind, time }) => ({
-    id: `${ID_PREFIX}${kind}`,
+function buildDailyReminder({ kind, time }) {
+  return { id: `${ID_PREFIX}${kind}`, kind, ...parseTimeOfDay(time) };
+}
+
+function getReminderInstant(date, time, dayStartTime) {
+  return getDayStart(time < dayStartTime ? shiftDate(date, 1) : date, time);
+}
+
+/** A daily trigger cannot start on a later date, so each reminder from startDate has its own instant. */
+function buildDatedReminders({ kind, time }, startDate, dayStartTime) {
+  return DATED_DAY_OFFSETS.map((dayOffset) => shiftDate(startDate, dayOffset)).map((date) => ({
+    id: `${ID_PREFIX}${kind}:${date}`,
     kind,
-    ...parseTimeOfDay(time),
+    at: getReminderInstant(date, time, dayStartTime).toISOString(),
   }));
 }
 
-/** A daily trigger cannot start on a later date, so each reminder after a pause has its own instant. */
-function buildResumedReminders(user) {
-  const dates = Array.from({ length: RESUMED_DAY_COUNT }, (_, index) => shiftDate(user.pausedUntil, index));
-  return dates.flatMap((date) =>
-    listCheckInTimes(user).map(({ kind, time }) => {
-      const calendarDate = time < user.dayStartTime ? shiftDate(date, 1) : date;
-      return { id: `${ID_PREFIX}${kind}:${date}`, kind, at: getDayStart(calendarDate, time).toISOString() };
-    }),
-  );
+/** Skips today's reminder when its check-in is done before its time. */
+function buildCheckInReminders(checkInTime, { dayStartTime, checkIns, now }) {
+  const today = getLocalDate(now, dayStartTime);
+  const isDoneEarly =
+    now < getReminderInstant(today, checkInTime.time, dayStartTime) &&
+    checkIns.some(({ kind, localDate }) => kind === checkInTime.kind && localDate === today);
+  return isDoneEarly
+    ? buildDatedReminders(checkInTime, shiftDate(today, 1), dayStartTime)
+    : [buildDailyReminder(checkInTime)];
 }
 
 function buildSnoozedReminders(snooze, checkIns, now) {
@@ -51,8 +61,16 @@ function buildSnoozedReminders(snooze, checkIns, now) {
 
 /** Returns the reminders to have scheduled at now: `{ id, kind }` with daily `hours` and `minutes`, or one instant `at`. */
 export function buildReminders({ user, snooze, checkIns, now }) {
-  if (isPausedOn(user, getLocalDate(now, user.dayStartTime))) {
-    return user.pausedUntil ? buildResumedReminders(user) : [];
+  const { dayStartTime, pausedUntil } = user;
+  const checkInTimes = listCheckInTimes(user);
+  if (isPausedOn(user, getLocalDate(now, dayStartTime))) {
+    if (!pausedUntil) return [];
+    return checkInTimes.flatMap((checkInTime) => buildDatedReminders(checkInTime, pausedUntil, dayStartTime));
   }
-  return [...buildDailyReminders(user), ...buildSnoozedReminders(snooze, checkIns, now)];
+  return [
+    ...checkInTimes.flatMap((checkInTime) =>
+      buildCheckInReminders(checkInTime, { dayStartTime, checkIns, now }),
+    ),
+    ...buildSnoozedReminders(snooze, checkIns, now),
+  ];
 }

@@ -31,6 +31,39 @@ test("another feature's notification id is not a reminder id", () => {
   expect(isReminderId('focus-timer')).toBe(false);
 });
 
+describe('after an early check-in', () => {
+  const checkIns = [{ kind: 'morning', localDate: '2027-02-09' }];
+  const now = new Date('2027-02-09T08:15:00');
+
+  test('the next reminder of that kind is tomorrow', () => {
+    const reminder = buildTestReminders({ checkIns, now }).find(({ kind }) => kind === 'morning');
+    expect(new Date(reminder.at)).toEqual(new Date('2027-02-10T09:00:00'));
+  });
+
+  test('the other kinds keep their daily reminders', () => {
+    const dailyReminders = buildTestReminders({ checkIns, now }).filter(({ at }) => !at);
+    expect(dailyReminders.map(({ kind }) => kind)).toEqual(['midday', 'evening']);
+  });
+
+  test.each([
+    ['once its time has passed', '2027-02-09T09:01:00'],
+    ['on the next date', '2027-02-10T08:15:00'],
+  ])('the daily reminder returns %s', (_name, time) => {
+    expect(buildTestReminders({ checkIns, now: new Date(time) })).toEqual(buildTestReminders());
+  });
+
+  test('a reminder after midnight is skipped on the date that it belongs to', () => {
+    const reminders = buildTestReminders({
+      user: { dayStartTime: '04:00', checkinTimes: { morning: '12:00', evening: '01:00' } },
+      checkIns: [{ kind: 'evening', localDate: '2027-02-09' }],
+      now: new Date('2027-02-10T00:30:00'),
+    });
+    expect(new Date(reminders.find(({ kind }) => kind === 'evening').at)).toEqual(
+      new Date('2027-02-11T01:00:00'),
+    );
+  });
+});
+
 describe('during a pause', () => {
   const pause = { isPaused: true, pausedUntil: '2027-02-15' };
 
@@ -41,6 +74,10 @@ describe('during a pause', () => {
   test('the first reminder is on pausedUntil', () => {
     const instants = buildTestReminders({ user: pause }).map(({ at }) => at);
     expect(instants.sort()[0]).toBe(new Date('2027-02-15T09:00:00').toISOString());
+  });
+
+  test('the last reminder is 90 days after pausedUntil', () => {
+    expect(toDateString(new Date(buildTestReminders({ user: pause }).at(-1).at))).toBe('2027-05-16');
   });
 
   test('the reminders have distinct ids and leave room within the iOS limit of 64', () => {
