@@ -5,6 +5,7 @@ import { useDialer } from '../../hooks/useDialer';
 import { useRegionSettings } from '../../hooks/useRegionSettings';
 import { Button } from '../Button';
 import { Card, ListCard } from '../Card';
+import { Collapsible } from '../Collapsible';
 import { ListRow } from '../ListRow';
 import { CopyModal } from '../modals/CopyModal';
 import { SectionHeader } from '../SectionHeader';
@@ -83,10 +84,9 @@ export function CrisisLines({ identityTags }) {
         </Card>
       )}
       {domesticViolenceLines.length > 0 && (
-        <>
-          <SectionHeader title={t('support.domesticViolence')} />
+        <Collapsible icon="shield-home-outline" tone="Stop" title={t('support.domesticViolence')}>
           <CrisisLineList lines={domesticViolenceLines} dialer={dialer} />
-        </>
+        </Collapsible>
       )}
       <RegionModal visible={isChoosingRegion} onClose={() => setIsChoosingRegion(false)} />
       <CopyModal fallback={dialer.fallback} onClose={dialer.closeFallback} />

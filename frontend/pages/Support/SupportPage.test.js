@@ -49,6 +49,8 @@ test('an identity tag adds its lines before the general ones', async () => {
 test('domestic-violence lines need no tag', async () => {
   await openSupport();
 
+  await pressControl(/If someone is hurting or controlling you/);
+
   expect(screen.getAllByText(/Domestic Violence/)).not.toHaveLength(0);
 });
 
@@ -65,4 +67,13 @@ test('a region without lines shows the international directory', async () => {
   await openSupport({ services: { getDeviceRegion: () => 'BR' } });
 
   expect(screen.getByText(/call your local emergency number/)).toBeOnTheScreen();
+});
+
+test('the communication card opens during onboarding', async () => {
+  await renderApp({ user: { onboardingCompleted: false, communicationCard: 'Please give me time.' } });
+  await pressControl('Support');
+
+  await pressControl('Show my card');
+
+  expect(screen.getByText('Please give me time.')).toBeOnTheScreen();
 });
