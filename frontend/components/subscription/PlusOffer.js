@@ -12,6 +12,7 @@ import { ZoneBackground } from '../zone/ZoneBackground';
 import { LegalLinks } from './LegalLinks';
 import { PlusBenefits } from './PlusBenefits';
 import { PurchaseNotice } from './PurchaseNotice';
+import { PurchaseOutcome } from './PurchaseOutcome';
 import { useOffer } from './useOffer';
 
 function Headline({ titleVariant, taglineVariant }) {
@@ -55,7 +56,7 @@ export function PlusOffer({ header, isTab }) {
 
   const footer = offer ? (
     <>
-      {outcome && <PurchaseNotice text={t(`subscription.outcomes.${outcome}`)} />}
+      <PurchaseOutcome outcome={outcome} />
       <Text variant="caption" align="center">
         {t('subscription.renewalTerms')}
       </Text>

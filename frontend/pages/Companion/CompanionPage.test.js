@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createMessageChange } from '../../domain/companion';
 import { buildCheckIn, createTestId } from '../../test/builders';
-import { TEST_FEATURES } from '../../test/fakeServer';
+import { FakeApiError, TEST_FEATURES } from '../../test/fakeServer';
 import { enterText, pressControl, readStoredItems, relaunchApp, renderApp } from '../../test/renderApp';
 import { TEST_NOW } from '../../test/testServices';
 
@@ -156,4 +156,14 @@ test('clearing the history includes archived messages', async () => {
   await pressControl('Clear it');
 
   expect(await readStoredItems(services, 'companionMessage')).toEqual([]);
+});
+
+test('an expired session leads to sign-in', async () => {
+  await openCompanion({
+    routes: { 'POST /sync': () => Promise.reject(new FakeApiError(401, 'unauthorized')) },
+  });
+
+  await pressControl('Sign in again');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });

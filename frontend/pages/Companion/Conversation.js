@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Page } from '../../components/layout/Page';
 import { Note } from '../../components/Note';
 import { ReadOnlyNote } from '../../components/subscription/ReadOnlyNote';
+import { useSession } from '../../context/SessionContext';
 import { SPACING } from '../../styles/tokens';
 import { CompanionHeader } from './CompanionHeader';
 import { Composer } from './Composer';
@@ -32,8 +33,20 @@ function AccessNotice({ access }) {
   );
 }
 
+function SignInNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Note icon="cloud-key-outline" text={t('companion.signInRequired')} />
+      <Button variant="tonal" label={t('syncStatus.signIn')} onPress={() => navigation.navigate('SignIn')} />
+    </>
+  );
+}
+
 export function Conversation({ access, exchanges, historyStatus }) {
   const { bottom } = useSafeAreaInsets();
+  const isExpired = useSession().session?.isExpired;
   const replies = useReplies();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
@@ -42,10 +55,11 @@ export function Conversation({ access, exchanges, historyStatus }) {
           exchanges={exchanges}
           historyStatus={historyStatus}
           replies={replies}
-          canRetry={access === 'ready'}
+          canRetry={access === 'ready' && !isExpired}
         />
         <View style={[styles.footer, { paddingBottom: bottom + SPACING.gap }]}>
           {access !== 'ready' && <AccessNotice access={access} />}
+          {access === 'ready' && isExpired && <SignInNotice />}
           <Composer access={access} onSend={replies.sendMessage} onCrisis={replies.openSupport} />
         </View>
       </Page>

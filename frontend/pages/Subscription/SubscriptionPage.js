@@ -11,7 +11,7 @@ import { Note } from '../../components/Note';
 import { SectionHeader } from '../../components/SectionHeader';
 import { LegalLinks } from '../../components/subscription/LegalLinks';
 import { PlusBenefits } from '../../components/subscription/PlusBenefits';
-import { PurchaseNotice } from '../../components/subscription/PurchaseNotice';
+import { PurchaseOutcome } from '../../components/subscription/PurchaseOutcome';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { ZoneBackground } from '../../components/zone/ZoneBackground';
@@ -104,7 +104,7 @@ export function SubscriptionPage({ navigation }) {
           )}
         </ListCard>
       )}
-      {outcome && <PurchaseNotice text={t(`subscription.outcomes.${outcome}`)} />}
+      <PurchaseOutcome outcome={outcome} />
       <SectionHeader title={t('subscription.page.included')} />
       <PlusBenefits />
       <LegalLinks />

@@ -54,6 +54,18 @@ async function readSubscription(services) {
 }
 
 describe('the paywall', () => {
+  test('an expired session leads to sign-in instead of the store', async () => {
+    const services = await openPaywall();
+    services.server.routes['POST /sync'] = () => Promise.reject(new FakeApiError(401, 'unauthorized'));
+    await resumeAt(services, TEST_NOW);
+
+    await pressControl(SUBSCRIBE_LABEL);
+    await pressControl('Sign in again');
+
+    expect(services.billing.ownedPurchase).toBeNull();
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
   test('a verified purchase is finished and closes the paywall', async () => {
     const { billing } = await openPaywall();
 
