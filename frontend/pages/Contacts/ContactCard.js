@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { describeQuietHours } from '../../components/contacts/describeQuietHours';
-import { formatWhen } from '../../components/contacts/formatWhen';
 import { PersonHeading } from '../../components/contacts/PersonHeading';
 import { Icon } from '../../components/Icon';
 import { Note } from '../../components/Note';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../context/ClockContext';
 import { getInviteStatus, getQuietHours } from '../../domain/contacts';
+import { formatDayAndTime } from '../../locales/formatDayAndTime';
 import { InviteAction } from './InviteAction';
 
 const STATUS_ICONS = {
@@ -23,16 +23,16 @@ const STATUS_ICONS = {
 function describeRejection({ code, message }, now, t) {
   // The API gives the retry time of invite_limit only in the message.
   const retryAt = message.match(/retry at (\S+Z)/)?.[1];
-  const when = retryAt ? formatWhen(retryAt, now) : t('dates.tomorrow');
+  const when = retryAt ? formatDayAndTime(retryAt, now) : t('dates.tomorrow');
   return t([`contacts.rejections.${code}`, 'contacts.rejections.other'], { when });
 }
 
 function describeStatus(contact, now, t) {
   const status = getInviteStatus(contact);
   const instant = status === 'queued' ? contact.inviteQueuedUntil : contact.invitedAt;
-  const statusText = t(`contacts.status.${status}`, { when: instant && formatWhen(instant, now) });
+  const statusText = t(`contacts.status.${status}`, { when: instant && formatDayAndTime(instant, now) });
   if (status !== 'sent' || !contact.reminderCount) return statusText;
-  const when = formatWhen(contact.lastReminderAt, now);
+  const when = formatDayAndTime(contact.lastReminderAt, now);
   return `${statusText} ${t('contacts.reminders', { count: contact.reminderCount, when })}`;
 }
 

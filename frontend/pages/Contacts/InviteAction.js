@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getShareLink, sendInvite } from '../../api/contacts';
 import { Button } from '../../components/Button';
-import { formatWhen } from '../../components/contacts/formatWhen';
 import { FieldError } from '../../components/inputs/Field';
 import { showToast } from '../../components/toast';
 import { useNow } from '../../context/ClockContext';
@@ -10,6 +9,7 @@ import { useSession } from '../../context/SessionContext';
 import { useSyncEngine } from '../../context/SyncContext';
 import { getInviteStatus } from '../../domain/contacts';
 import { useRequest } from '../../hooks/useRequest';
+import { formatDayAndTime } from '../../locales/formatDayAndTime';
 import { ShareInviteModal } from './ShareInviteModal';
 
 const ACTIONS_BY_STATUS = {
@@ -37,7 +37,7 @@ export function InviteAction({ contact, rejection }) {
     } catch (error) {
       if (error.status !== 429) throw error;
       // These limits last a day, which reads better as a time than as a number of minutes.
-      const when = formatWhen(now.getTime() + (error.retryAfterSeconds + 60) * 1000, now);
+      const when = formatDayAndTime(now.getTime() + (error.retryAfterSeconds + 60) * 1000, now);
       request.setError({ key: 'contacts.inviteLimit', when });
       return;
     }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { answerRequest } from '../../api/receivedInvites';
-import { formatWhen } from '../../components/contacts/formatWhen';
 import { OptionGroup } from '../../components/inputs/OptionGroup';
 import { Text } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useReceivedInvites } from '../../context/ReceivedInvitesContext';
 import { useRequest } from '../../hooks/useRequest';
+import { formatDayAndTime } from '../../locales/formatDayAndTime';
 import { SPACING } from '../../styles/tokens';
 
 const ANSWERS = ['here', 'later', 'unavailable'];
@@ -16,7 +16,7 @@ export function ReceivedRequest({ invite: { id: inviteId, memberName: name }, re
   const { t } = useTranslation();
   const { changeInvite } = useReceivedInvites();
   const { run, isBusy, error } = useRequest('receivedInvites.errors');
-  const when = formatWhen(request.at, useNow());
+  const when = formatDayAndTime(request.at, useNow());
   const sendAnswer = (answer) =>
     run(() => changeInvite((client) => answerRequest(client, { inviteId, requestId: request.id, answer })));
   const savedHint = request.answer && t('receivedInvites.answerShared', { name });

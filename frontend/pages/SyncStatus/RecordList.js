@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useNow } from '../../context/ClockContext';
 import { sortByField } from '../../domain/sorting';
 import { getRecordName } from '../../domain/syncStatus';
-import { describeInstant } from './describeInstant';
+import { formatDayAndTime } from '../../locales/formatDayAndTime';
 
 const PAGE_SIZE = 20;
 
@@ -28,7 +28,7 @@ export function RecordList({ title, records }) {
   const describeState = ({ rejection, updatedAt }) =>
     rejection
       ? t([`syncStatus.reasons.${rejection.code}`, 'syncStatus.reasons.other'])
-      : t('syncStatus.changed', describeInstant(new Date(updatedAt), now));
+      : t('syncStatus.changed', { when: formatDayAndTime(updatedAt, now) });
   const shownRecords = sortByField(records, 'updatedAt').reverse().slice(0, shownCount);
 
   return (

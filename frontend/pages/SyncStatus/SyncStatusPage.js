@@ -11,7 +11,7 @@ import { usePendingRecords } from '../../context/RecordsContext';
 import { useSyncEngine, useSyncState } from '../../context/SyncContext';
 import { useRequest } from '../../hooks/useRequest';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { describeInstant } from './describeInstant';
+import { formatDayAndTime } from '../../locales/formatDayAndTime';
 import { RecordList } from './RecordList';
 
 const STATUS_ICONS = {
@@ -60,7 +60,7 @@ export function SyncStatusPage({ navigation }) {
       </View>
       {lastSyncedAt && (
         <Text variant="secondary" align="center">
-          {t('syncStatus.lastSynced', describeInstant(lastSyncedAt, now))}
+          {t('syncStatus.lastSynced', { when: formatDayAndTime(lastSyncedAt, now) })}
         </Text>
       )}
       <RecordList title={t('syncStatus.rejected')} records={rejectedRecords} />
