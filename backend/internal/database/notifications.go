@@ -12,9 +12,10 @@ func (q *Queries) ListDueNotifications(nowMs int64) ([]*models.Notification, err
 	return findAll[*models.Notification](q.db.Where("due_at_ms <= ?", nowMs).Order("due_at_ms"))
 }
 
-// UpdateNotification stores notification.DueAtMs and notification.AttemptCount.
-func (q *Queries) UpdateNotification(notification *models.Notification) error {
-	return q.db.Model(notification).Select("due_at_ms", "attempt_count").Updates(notification).Error
+// UpdateNotification stores notification.DueAtMs and notification.AttemptCount, and reports whether the row exists.
+func (q *Queries) UpdateNotification(notification *models.Notification) (bool, error) {
+	result := q.db.Model(notification).Select("due_at_ms", "attempt_count").Updates(notification)
+	return result.RowsAffected > 0, result.Error
 }
 
 // DeleteNotification deletes one notification.

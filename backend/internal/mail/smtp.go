@@ -72,6 +72,10 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Body)
 	err := m.client.DialAndSendWithContext(ctx, email)
+	// A failure to end the connection must not cause a second send.
+	if email.IsDelivered() {
+		return nil
+	}
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
 		return fmt.Errorf("SMTP server refused the message: status=%d reason=%q", sendError.ErrorCode(), sendError.Reason)
 	}

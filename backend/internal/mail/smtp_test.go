@@ -1,8 +1,10 @@
 package mail_test
 
 import (
+	"errors"
 	"io"
 	"net"
+	"strings"
 	"testing"
 
 	"github.com/emersion/go-smtp"
@@ -12,10 +14,15 @@ import (
 	"evenkeel/backend/internal/mail"
 )
 
-const unknownRecipient = "unknown@example.test"
+const (
+	unknownRecipient = "unknown@example.test"
+	// The server closes the connection once it has accepted a message with this subject.
+	disconnectSubject = "Disconnect"
+)
 
 type recordingSession struct {
-	messages chan string
+	messages   chan string
+	connection net.Conn
 }
 
 func (recordingSession) Mail(string, *smtp.MailOptions) error { return nil }
@@ -32,13 +39,19 @@ func (recordingSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 func (s recordingSession) Data(reader io.Reader) error {
 	content, err := io.ReadAll(reader)
 	s.messages <- string(content)
+	if strings.Contains(string(content), disconnectSubject) {
+		_, err = io.WriteString(s.connection, "250 OK\r\n")
+		return errors.Join(err, s.connection.Close())
+	}
 	return err
 }
 
 // createMailer returns a mailer for an in-process SMTP server without TLS, and that server's messages.
 func createMailer(t *testing.T, security string) (*mail.SMTPMailer, chan string) {
-	session := recordingSession{messages: make(chan string, 1)}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session, nil }))
+	messages := make(chan string, 1)
+	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return recordingSession{messages: messages, connection: connection.Conn()}, nil
+	}))
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	go func() { _ = server.Serve(listener) }()
@@ -46,7 +59,7 @@ func createMailer(t *testing.T, security string) (*mail.SMTPMailer, chan string)
 	port := listener.Addr().(*net.TCPAddr).Port
 	mailer, err := mail.NewSMTPMailer(mail.Settings{Host: "127.0.0.1", Port: port, Security: security, From: "Evenkeel <hello@example.test>"})
 	require.NoError(t, err)
-	return mailer, session.messages
+	return mailer, messages
 }
 
 func TestSendDeliversPlainText(t *testing.T) {
@@ -56,6 +69,11 @@ func TestSendDeliversPlainText(t *testing.T) {
 	for _, expectedText := range []string{"To: <sam@example.test>", "Subject: Code", "Content-Type: text/plain", "Your code is 424242"} {
 		assert.Contains(t, message, expectedText)
 	}
+}
+
+func TestDisconnectAfterAcceptanceIsNotAFailure(t *testing.T) {
+	mailer, _ := createMailer(t, "none")
+	assert.NoError(t, mailer.Send(t.Context(), mail.Message{To: "sam@example.test", Subject: disconnectSubject, Body: "Text"}))
 }
 
 func TestRefusalErrorOmitsTheRecipient(t *testing.T) {

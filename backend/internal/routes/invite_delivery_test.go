@@ -2,6 +2,7 @@ package routes_test
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"net/http"
 	"sync/atomic"
@@ -17,7 +18,10 @@ import (
 	"evenkeel/backend/internal/testserver"
 )
 
-var errGatewayBusy = &notify.TemporaryError{Err: errors.New("status=503")}
+var (
+	errGatewayBusy  = &notify.TemporaryError{Err: errors.New("status=503")}
+	noonQuietFields = map[string]any{"quietStart": "11:00", "quietEnd": "13:00"}
+)
 
 type failingPushSender struct{ err error }
 
@@ -99,7 +103,7 @@ func TestReminderWaitsForQuietHoursToEnd(t *testing.T) {
 }
 
 func TestInviteInQuietHoursIsQueuedUntilTheyEnd(t *testing.T) {
-	server, member := createInvite(t, map[string]any{"quietStart": "11:00", "quietEnd": "13:00"})
+	server, member := createInvite(t, noonQuietFields)
 	contact := member.GetContact(contactID)
 	assert.Equal(t, "queued", contact["inviteDelivery"])
 	assert.Contains(t, contact["inviteQueuedUntil"], "T13:00:00.000Z")
@@ -109,8 +113,38 @@ func TestInviteInQuietHoursIsQueuedUntilTheyEnd(t *testing.T) {
 }
 
 func TestRemovingQuietHoursReleasesAQueuedInvite(t *testing.T) {
-	server, member := createInvite(t, map[string]any{"quietStart": "11:00", "quietEnd": "13:00"})
+	server, member := createInvite(t, noonQuietFields)
 	member.SaveContact(contactID, nil)
+	assert.Len(t, server.ListMessages("invite"), 1)
+}
+
+func TestNothingIsSentWhileTheOutcomeCannotBeStored(t *testing.T) {
+	server, _ := createInvite(t, noonQuietFields)
+	db, err := sql.Open("sqlite3", server.Options.DatabasePath)
+	require.NoError(t, err)
+	defer db.Close()
+	_, err = db.Exec(`CREATE TRIGGER fail_update BEFORE UPDATE ON notifications BEGIN SELECT RAISE(ABORT, 'disk full'); END;
+		CREATE TRIGGER fail_delete BEFORE DELETE ON notifications BEGIN SELECT RAISE(ABORT, 'disk full'); END`)
+	require.NoError(t, err)
+	server.Advance(time.Hour)
+	assert.Empty(t, server.ListMessages("invite"))
+}
+
+func TestShutdownDuringASendDoesNotRepeatTheInvite(t *testing.T) {
+	sweepContext, shutDown := context.WithCancel(t.Context())
+	server, _ := createInvite(t, noonQuietFields, func(options *app.Options) {
+		sendSMS := options.SMSSender
+		options.SMSSender = func(ctx context.Context, phoneNumber, kind, text string) error {
+			shutDown()
+			if err := errors.Join(sendSMS(ctx, phoneNumber, kind, text), ctx.Err()); err != nil {
+				return &notify.TemporaryError{Err: err}
+			}
+			return nil
+		}
+	})
+	server.Clock.Advance(time.Hour)
+	server.App.RunDueJobs(sweepContext)
+	server.Advance(time.Hour)
 	assert.Len(t, server.ListMessages("invite"), 1)
 }
 

@@ -50,6 +50,9 @@ func (d *InviteDelivery) DeliverDue(ctx context.Context) error {
 }
 
 func (d *InviteDelivery) deliver(ctx context.Context, notification *models.Notification) error {
+	if ctx.Err() != nil {
+		return ctx.Err()
+	}
 	queries := d.Invites.Database.Read(ctx)
 	invite, err := queries.FindInvite(notification.InviteID)
 	if err != nil || invite == nil {
@@ -69,7 +72,11 @@ func (d *InviteDelivery) deliver(ctx context.Context, notification *models.Notif
 	if availableTime != nil {
 		return d.postpone(ctx, notification, *availableTime, api.InviteDeliveryQueued)
 	}
-	result, err := d.Notifier.send(ctx, details, buildContactMessage(notification.Kind, details))
+	if isStarted, err := d.startAttempt(ctx, notification); !isStarted {
+		return err
+	}
+	// A shutdown waits for the result, because a cancelled request may have been delivered.
+	result, err := d.Notifier.send(context.WithoutCancel(ctx), details, buildContactMessage(notification.Kind, details))
 	switch {
 	case err != nil:
 		return d.handleFailure(ctx, notification, result, err)
@@ -80,21 +87,29 @@ func (d *InviteDelivery) deliver(ctx context.Context, notification *models.Notif
 	}
 }
 
-func (d *InviteDelivery) handleFailure(ctx context.Context, notification *models.Notification, result api.DeliveryResult, cause error) error {
-	// A shutdown is not a failed attempt; the notification stays due.
-	if ctx.Err() != nil {
-		return ctx.Err()
-	}
-	retryDelay := initialRetryDelay << notification.AttemptCount
-	if temporaryError, isTemporary := errors.AsType[*notify.TemporaryError](cause); isTemporary {
-		retryDelay = max(retryDelay, temporaryError.RetryAfter)
-	}
+// startAttempt schedules the retry before the send, so that nothing is sent while its outcome cannot be
+// stored. It returns false when a resend or a removal has deleted notification.
+func (d *InviteDelivery) startAttempt(ctx context.Context, notification *models.Notification) (bool, error) {
+	notification.DueAtMs = d.Invites.Now().Add(initialRetryDelay << notification.AttemptCount).UnixMilli()
 	notification.AttemptCount++
+	var exists bool
+	err := d.Invites.Database.Write(ctx, func(queries *database.Queries) (err error) {
+		exists, err = queries.UpdateNotification(notification)
+		return err
+	})
+	return exists && err == nil, err
+}
+
+func (d *InviteDelivery) handleFailure(ctx context.Context, notification *models.Notification, result api.DeliveryResult, cause error) error {
 	d.Logger.Warn("notification failed", "kind", notification.Kind, "attemptCount", notification.AttemptCount, "error", cause)
 	if result != api.DeliveryResultQueued || notification.AttemptCount >= maxDeliveryAttemptCount {
 		return d.finish(ctx, notification, api.InviteDeliveryFailed)
 	}
-	return d.postpone(ctx, notification, d.Invites.Now().Add(retryDelay), api.InviteDeliverySending)
+	retryAtMs := notification.DueAtMs
+	if temporaryError, isTemporary := errors.AsType[*notify.TemporaryError](cause); isTemporary {
+		retryAtMs = max(retryAtMs, d.Invites.Now().Add(temporaryError.RetryAfter).UnixMilli())
+	}
+	return d.postpone(ctx, notification, time.UnixMilli(retryAtMs), api.InviteDeliverySending)
 }
 
 // postpone moves notification to dueTime. delivery is queued for quiet hours and sending for a retry.
@@ -107,7 +122,8 @@ func (d *InviteDelivery) postpone(ctx context.Context, notification *models.Noti
 				invite.QueuedUntilMs = &notification.DueAtMs
 			}
 		}
-		return queries.UpdateNotification(notification)
+		_, err := queries.UpdateNotification(notification)
+		return err
 	})
 }
 
