@@ -65,13 +65,18 @@ func NewKannelClient(settings KannelSettings, now func() time.Time) (*KannelClie
 	return &KannelClient{settings: settings, transport: &http.Transport{DisableKeepAlives: true}, now: now}, nil
 }
 
+// FitsInSMS reports whether text is within the length that Send accepts.
+func FitsInSMS(text string) bool {
+	return len(utf16.Encode([]rune(text))) <= maxSMSLength
+}
+
 // Send submits the UTF-8 text for phoneNumber, in E.164 format. A nil error means that the gateway accepted it.
 func (c *KannelClient) Send(ctx context.Context, phoneNumber, text string) error {
 	if !e164Pattern.MatchString(phoneNumber) {
 		return errors.New("phoneNumber must be in E.164 format")
 	}
-	if length := len(utf16.Encode([]rune(text))); length > maxSMSLength {
-		return fmt.Errorf("%w: text has %d UTF-16 code units, the limit is %d", ErrMessageTooLarge, length, maxSMSLength)
+	if !FitsInSMS(text) {
+		return fmt.Errorf("%w: text exceeds %d UTF-16 code units", ErrMessageTooLarge, maxSMSLength)
 	}
 	response, err := apiclient.Send(ctx, c.transport, apiclient.Request{
 		Method: http.MethodGet, URL: c.settings.URL + "?" + c.buildQuery(phoneNumber, text).Encode(),

@@ -3,6 +3,7 @@ package routes_test
 import (
 	"context"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -11,6 +12,7 @@ import (
 
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/app"
+	"evenkeel/backend/internal/notify"
 	"evenkeel/backend/internal/testserver"
 )
 
@@ -35,6 +37,14 @@ func TestRequestCarriesTheMessageAndTheLink(t *testing.T) {
 	body := server.ListMessages("supportRequest")[0].Body
 	assert.Contains(t, body, "Can you call?")
 	assert.Contains(t, body, "https://evenkeel.test"+path)
+}
+
+func TestLongestRequestFitsInAnSMS(t *testing.T) {
+	server, member, _ := createAcceptedInvite(t, nil)
+	sendRequest(member, strings.Repeat("🥄", 500))
+	body := server.ListMessages("supportRequest")[0].Body
+	assert.True(t, notify.FitsInSMS(body))
+	assert.Contains(t, body, "🥄…")
 }
 
 func TestPushOmitsTheMembersMessage(t *testing.T) {

@@ -11,6 +11,7 @@ import (
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/database"
 	"evenkeel/backend/internal/models"
+	"evenkeel/backend/internal/notify"
 )
 
 // The app generates its invite preview from the same file.
@@ -73,6 +74,16 @@ func (m contactMessage) formatBody(link string) string {
 		body += "\n\n\"" + m.memberText + "\""
 	}
 	return body
+}
+
+// formatSMSBody shortens memberText until the body fits. The page at link shows all of it.
+func (m contactMessage) formatSMSBody(link string) string {
+	characters := []rune(m.memberText)
+	for len(characters) > 0 && !notify.FitsInSMS(m.formatBody(link)) {
+		characters = characters[:len(characters)-1]
+		m.memberText = string(characters) + "…"
+	}
+	return m.formatBody(link)
 }
 
 // getMemberName returns the display name on one line, without control or text direction characters.

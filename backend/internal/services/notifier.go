@@ -76,7 +76,7 @@ func (n *Notifier) sendSMS(ctx context.Context, details *inviteDetails, message 
 	if n.SMSSender == nil {
 		return errNoChannel
 	}
-	return n.SMSSender(ctx, details.contact.Address, string(message.kind), message.formatBody(n.Links.buildURL(details.ID, privateLink)))
+	return n.SMSSender(ctx, details.contact.Address, string(message.kind), message.formatSMSBody(n.Links.buildURL(details.ID, privateLink)))
 }
 
 func (n *Notifier) sendEmail(ctx context.Context, details *inviteDetails, message contactMessage) error {
