@@ -108,6 +108,14 @@ func TestRestoredContactIsNotInvitedUntilTheMemberSends(t *testing.T) {
 	assert.Len(t, server.ListMessages("invite"), 2)
 }
 
+func TestInviteToARestoredContactReachesTheirDevice(t *testing.T) {
+	server, member, _ := createAcceptedInvite(t, pushFields)
+	registerDevice(t, server.SignIn(contactEmail))
+	newMember, _ := restoreIntoNewAccount(t, server, member)
+	newMember.Send(http.MethodPost, "/contacts/jo/invite", nil)
+	assert.Equal(t, "push", server.ListMessages("invite")[1].Channel)
+}
+
 func TestRestoreSkipsAContactWhoseAddressIsTaken(t *testing.T) {
 	_, member := createInvite(t, nil)
 	content := downloadArchive(t, member)

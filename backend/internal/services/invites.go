@@ -52,7 +52,7 @@ func (i *Invites) Send(ctx context.Context, userID, contactID string) (*api.Reco
 		if err != nil {
 			return err
 		}
-		if details.Invite, err = i.prepareSend(queries, details.Invite); err != nil {
+		if details.Invite, err = i.prepareSend(queries, details.Invite, details.contact.Address); err != nil {
 			return err
 		}
 		if err := i.enqueueInvite(queries, details.Invite, details.contact); err != nil {
@@ -85,7 +85,7 @@ func (i *Invites) GetShareLink(ctx context.Context, userID, contactID string) (*
 }
 
 // prepareSend applies the limits and returns the invite to send.
-func (i *Invites) prepareSend(queries *database.Queries, invite *models.Invite) (*models.Invite, error) {
+func (i *Invites) prepareSend(queries *database.Queries, invite *models.Invite, address string) (*models.Invite, error) {
 	switch invite.State {
 	case statePending:
 		return invite, resendQuota.withSubject(invite.ID).consume(queries, invite.OwnerID, i.Now())
@@ -94,7 +94,11 @@ func (i *Invites) prepareSend(queries *database.Queries, invite *models.Invite) 
 			return nil, err
 		}
 		// A new id keeps the links of a revoked invite invalid.
-		return newInvite(invite.OwnerID, *invite.ContactID, invite.AddressHash), queries.DeleteInvite(invite)
+		replacement := newInvite(invite.OwnerID, *invite.ContactID, invite.AddressHash)
+		if err := linkAccountByEmail(queries, replacement, address); err != nil {
+			return nil, err
+		}
+		return replacement, queries.DeleteInvite(invite)
 	default:
 		return nil, models.NewError(models.KindConflict, "invite_answered", "inviteState is %s", invite.State)
 	}
