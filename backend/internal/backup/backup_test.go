@@ -1,6 +1,7 @@
 package backup_test
 
 import (
+	"fmt"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -105,6 +106,34 @@ func TestAContactThatDeclinedAfterTheBackupIsNotInvitedAgain(t *testing.T) {
 	restoreBackup(server, backupPath)
 	server.SignIn(memberEmail).SaveContact("jo", nil)
 	assert.Len(t, server.ListMessages("invite"), 1)
+}
+
+func TestARejectedUploadKeepsADeclineFromAfterTheBackup(t *testing.T) {
+	server, member := createMember(t)
+	backupPath := createBackup(server)
+	member.SaveContact("jo", nil)
+	server.Respond(server.GetInvitePath(), "decline")
+	restoreBackup(server, backupPath)
+	member = server.SignIn(memberEmail)
+	for index := range 20 {
+		member.SaveContact(fmt.Sprint(index), map[string]any{"address": fmt.Sprintf("+141555502%02d", index)})
+		server.Clock.Advance(3 * time.Hour)
+	}
+	require.Equal(t, "contact_limit", member.SaveContact("jo", nil)[0].Code)
+	member.Save(api.RecordTypeContact, "0", nil)
+	member.SaveContact("jo", nil)
+	assert.Equal(t, "declined", member.GetContact("jo")["inviteState"])
+}
+
+func TestRestoreRevokesTheInviteOfAContactWhoSignedUpAndDeletedTheirAccount(t *testing.T) {
+	const contactEmail = "jo@example.test"
+	server, member := createMember(t)
+	member.SaveContact("jo", map[string]any{"method": "push", "address": contactEmail})
+	server.Respond(server.GetInvitePath(), "accept")
+	backupPath := createBackup(server)
+	server.SignIn(contactEmail).Send(http.MethodDelete, "/account", nil)
+	restoreBackup(server, backupPath)
+	assert.Equal(t, "revoked", server.SignIn(memberEmail).GetContact("jo")["inviteState"])
 }
 
 func TestRestoreRefusesToReplaceADatabase(t *testing.T) {

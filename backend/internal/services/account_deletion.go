@@ -32,7 +32,7 @@ func (d *AccountDeletion) Delete(ctx context.Context, userID string) error {
 		if err != nil || account == nil {
 			return err
 		}
-		if err := d.Invites.Revocations.Append(revocations.Entry{Kind: revocations.AccountDeleted, ID: deleted.IDHash}); err != nil {
+		if err := d.logDeletion(queries, account); err != nil {
 			return err
 		}
 		if err := d.deleteRows(queries, account); err != nil {
@@ -68,6 +68,23 @@ func (d *AccountDeletion) CleanUpFiles(ctx context.Context) error {
 	return nil
 }
 
+// logDeletion also logs each invite that the deletion revokes, because a backup can hold the invite
+// without its link to account.
+func (d *AccountDeletion) logDeletion(queries *database.Queries, account *models.Account) error {
+	invites, err := queries.ListReceivedInvites(account.ID, hashAddress(account.Email))
+	if err != nil {
+		return err
+	}
+	for _, invite := range invites {
+		if isRevocable(invite) {
+			if err := d.Invites.Revocations.Append(revocations.Entry{Kind: revocations.InviteRevoked, ID: invite.ID}); err != nil {
+				return err
+			}
+		}
+	}
+	return d.Invites.Revocations.Append(revocations.Entry{Kind: revocations.AccountDeleted, ID: computeDigest(account.ID)})
+}
+
 func (d *AccountDeletion) deleteRows(queries *database.Queries, account *models.Account) error {
 	if err := d.revokeInvites(queries, account); err != nil {
 		return err
@@ -93,7 +110,7 @@ func (d *AccountDeletion) revokeInvites(queries *database.Queries, account *mode
 		return err
 	}
 	for _, invite := range receivedInvites {
-		if invite.State == statePending || invite.State == stateAccepted {
+		if isRevocable(invite) {
 			invite.State, invite.Delivery, invite.QueuedUntilMs = stateRevoked, nil, nil
 		}
 		invite.ContactUserID, invite.IsClaimedByShareLink, invite.ContactQuietHours = nil, false, nil
@@ -102,4 +119,8 @@ func (d *AccountDeletion) revokeInvites(queries *database.Queries, account *mode
 		}
 	}
 	return nil
+}
+
+func isRevocable(invite *models.Invite) bool {
+	return invite.State == statePending || invite.State == stateAccepted
 }

@@ -45,14 +45,15 @@ func (i *Invites) applyContactWrite(queries *database.Queries, userID string, re
 
 // replaceInvite gives a contact the invite for its new address. previous is nil for a new contact.
 func (i *Invites) replaceInvite(queries *database.Queries, previous, invite *models.Invite, contact *api.ContactData, source writeSource) (*models.Invite, error) {
-	declinedInvite, err := findDeclinedInvite(queries, invite)
-	if err != nil {
-		return nil, err
-	}
 	if previous == nil {
 		if err := checkContactCount(queries, invite.OwnerID); err != nil {
 			return nil, err
 		}
+	}
+	// This can consume a restored decline, so no rejection may follow a non-nil result.
+	declinedInvite, err := findDeclinedInvite(queries, invite)
+	if err != nil {
+		return nil, err
 	}
 	shouldSend := declinedInvite == nil && source == sourceSync
 	if shouldSend {
