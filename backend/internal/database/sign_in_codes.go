@@ -19,9 +19,9 @@ func (q *Queries) UpdateSignInCode(code *models.SignInCode) error {
 	return q.db.Model(code).Select("attempt_count", "is_used").Updates(code).Error
 }
 
-// DeleteSignInCode deletes one code.
-func (q *Queries) DeleteSignInCode(code *models.SignInCode) error {
-	return q.db.Delete(code).Error
+// DeleteUnattemptedSignInCode deletes code unless it has a wrong attempt.
+func (q *Queries) DeleteUnattemptedSignInCode(code *models.SignInCode) error {
+	return q.db.Where("attempt_count = 0").Delete(code).Error
 }
 
 // DeleteSignInCodesBefore deletes the codes created at or before beforeMs.

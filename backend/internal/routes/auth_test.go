@@ -77,18 +77,47 @@ func TestSixthCodeRequestInAnHourIsRateLimited(t *testing.T) {
 	assert.NotEmpty(t, response.Header.Get("Retry-After"))
 }
 
-type failingMailer struct{}
+type mailerFunc func(ctx context.Context) error
 
-func (failingMailer) Send(context.Context, mail.Message) error {
-	return errors.New("connection refused")
+func (f mailerFunc) Send(ctx context.Context, _ mail.Message) error { return f(ctx) }
+
+func failMail(options *app.Options) {
+	options.Mailer = mailerFunc(func(context.Context) error { return errors.New("connection refused") })
 }
 
 func TestUndeliveredCodesDoNotCountTowardsTheLimit(t *testing.T) {
-	server := testserver.New(t, func(options *app.Options) { options.Mailer = failingMailer{} })
+	server := testserver.New(t, failMail)
 	for range 6 {
 		response := server.Send(http.MethodPost, "/auth/request-code", "", api.RequestCodeRequest{Email: memberEmail})
 		response.RequireError(http.StatusServiceUnavailable, "mail_unavailable")
 	}
+}
+
+func TestUndeliveredCodeThatWasGuessedCountsTowardsTheLimit(t *testing.T) {
+	var server *testserver.Server
+	server = testserver.New(t, useFixedCode, func(options *app.Options) {
+		options.Mailer = mailerFunc(func(context.Context) error {
+			server.VerifyCode(memberEmail, "000000")
+			return errors.New("timeout")
+		})
+	})
+	request := api.RequestCodeRequest{Email: memberEmail}
+	for range 5 {
+		server.Send(http.MethodPost, "/auth/request-code", "", request)
+	}
+	server.Send(http.MethodPost, "/auth/request-code", "", request).RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestCodeWorksAfterItsRequestWasCancelled(t *testing.T) {
+	requestContext, cancelRequest := context.WithCancel(t.Context())
+	server := testserver.New(t, useFixedCode, func(options *app.Options) {
+		options.Mailer = mailerFunc(func(ctx context.Context) error {
+			cancelRequest()
+			return ctx.Err()
+		})
+	})
+	require.NoError(t, server.App.Services.SignIn.RequestCode(requestContext, memberEmail))
+	assert.Equal(t, http.StatusOK, server.VerifyCode(memberEmail, "424242").Status)
 }
 
 func TestPublicRoutesAreRateLimitedPerIP(t *testing.T) {

@@ -62,10 +62,11 @@ func (s *SignIn) RequestCode(ctx context.Context, email string) error {
 		return err
 	}
 	message := mail.Message{To: email, Kind: "signInCode", Subject: "Your Evenkeel sign-in code", Body: fmt.Sprintf(signInMailBody, code)}
-	if err := s.Mailer.Send(ctx, message); err != nil {
+	// A dropped connection must not delete a code that the mail server accepts.
+	if err := s.Mailer.Send(context.WithoutCancel(ctx), message); err != nil {
 		s.Logger.Error("sign-in mail failed", "error", err)
-		// An undelivered code must not count towards maxCodeRequestCount.
-		deleteError := s.Database.Write(ctx, func(queries *database.Queries) error { return queries.DeleteSignInCode(row) })
+		// An undelivered code must not count towards maxCodeRequestCount, unless it has allowed a guess.
+		deleteError := s.Database.Write(ctx, func(queries *database.Queries) error { return queries.DeleteUnattemptedSignInCode(row) })
 		return errors.Join(deleteError, models.NewError(models.KindUnavailable, "mail_unavailable", "the mail server did not accept the message"))
 	}
 	return nil
