@@ -167,3 +167,13 @@ test('an expired session leads to sign-in', async () => {
 
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
+
+test('a lost network shows no reply at once, while the socket still reports a connection', async () => {
+  const { server, socket } = await openCompanion();
+  server.isOffline = true;
+  socket.onEmit = () => new Promise(() => {});
+
+  await sendMessage('Long day');
+
+  expect(screen.getByText('Reply not available')).toBeOnTheScreen();
+});

@@ -37,6 +37,7 @@ export function ExchangeList({ exchanges, historyStatus, replies, canRetry }) {
   return (
     <ScrollView
       ref={scrollView}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
       onLayout={scrollToLatest}

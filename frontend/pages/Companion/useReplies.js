@@ -64,13 +64,19 @@ export function useReplies() {
     return key && t(key, { count: Math.ceil(retryAfterSeconds / 60) });
   }
 
+  /** The server reads the opt-in and the recent conversation from the synced records. */
+  async function syncAndRequestReply(message) {
+    if (socket?.connected) await syncEngine.sync();
+    // After the network drops, the socket reports a connection until its heartbeat times out.
+    if (syncEngine?.getState().errorCode === 'network') return { outcome: 'unavailable' };
+    return requestReply(socket, message);
+  }
+
   async function sendMessage(message) {
     // A stored message can come from a restored export, so a retry is checked too.
     if (matchesCrisisPhrase(message.text)) return divertToSupport(message.id);
     setReplyState(message.id, { status: 'waiting' });
-    // The server reads the opt-in and the recent conversation from the synced records.
-    if (socket?.connected) await syncEngine.sync();
-    const result = await requestReply(socket, message);
+    const result = await syncAndRequestReply(message);
     if (result.outcome === 'replied') await storeReply(message.id, result.record);
     else if (result.outcome === 'support') await divertToSupport(message.id);
     else AccessibilityInfo.announceForAccessibility(t('companion.replyUnavailable'));
