@@ -24,3 +24,9 @@ export function selectCrisisResources(region, identityTags) {
     ),
   };
 }
+
+/** Returns those of identityTags for which region has no line. */
+export function listUnmatchedTags(region, identityTags) {
+  const regionTags = resources.filter((line) => line.region === region).flatMap((line) => line.identityTags);
+  return identityTags.filter((tag) => !regionTags.includes(tag));
+}

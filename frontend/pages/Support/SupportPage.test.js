@@ -77,3 +77,12 @@ test('the communication card opens during onboarding', async () => {
 
   expect(screen.getByText('Please give me time.')).toBeOnTheScreen();
 });
+
+test('a tag that adds no line in the region says so', async () => {
+  await openSupport({ services: { getDeviceRegion: () => 'BR' } });
+
+  await pressControl(/Lines for your community/);
+  await pressControl('Veteran', 'checkbox');
+
+  expect(screen.getByText(/^Evenkeel lists no line in your region for: Veteran/)).toBeOnTheScreen();
+});
