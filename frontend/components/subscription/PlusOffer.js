@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import { ZoneBackground } from '../zone/ZoneBackground';
 import { LegalLinks } from './LegalLinks';
 import { PlusBenefits } from './PlusBenefits';
-import { PurchaseNotice } from './PurchaseNotice';
+import { FOOTER_MAX_FONT_SCALE, PurchaseNotice } from './PurchaseNotice';
 import { PurchaseOutcome } from './PurchaseOutcome';
 import { useOffer } from './useOffer';
 
@@ -57,7 +57,7 @@ export function PlusOffer({ header, isTab }) {
   const footer = offer ? (
     <>
       <PurchaseOutcome outcome={outcome} />
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}>
         {t('subscription.renewalTerms')}
       </Text>
       <Button

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Card } from '../Card';
-import { Note } from '../Note';
+import { Text } from '../Text';
+
+// The paywall's footer does not scroll, so its text grows less than the page's.
+export const FOOTER_MAX_FONT_SCALE = 1.3;
 
 /** Shows and announces what came of a request to the store. */
 export function PurchaseNotice({ text, children }) {
@@ -10,7 +13,9 @@ export function PurchaseNotice({ text, children }) {
   }, [text]);
   return (
     <Card tone="neutral">
-      <Note text={text} />
+      <Text variant="secondary" align="center" maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}>
+        {text}
+      </Text>
       {children}
     </Card>
   );
