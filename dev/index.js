@@ -1,10 +1,9 @@
 // The development entry: the same App as the release, with stand-ins handed in.
 import { isRunningInExpoGo, registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import App from 'frontend/App';
 import { deviceServices } from 'frontend/services/deviceServices';
 import { createFakeBilling } from 'frontend/test/fakeBilling';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { createBrowserServices } from './standIns/browserServices';
 import { expoGoNotifications } from './standIns/expoGoNotifications';
@@ -16,8 +15,10 @@ enableScreens();
 
 /** `npm run dev` serves the API on Expo's host, on the port below Expo's. */
 function getApiUrl() {
-  const [host, port] = (isBrowser ? window.location.host : Constants.expoConfig.hostUri).split(':');
-  return `http://${host}:${Number(port) - 1}`;
+  // The bundle's address is known in Expo Go and in a debug build, whose embedded config has no hostUri.
+  const expoUrl = isBrowser ? window.location.href : NativeModules.SourceCode.getConstants().scriptURL;
+  const { hostname, port } = new URL(expoUrl);
+  return `http://${hostname}:${Number(port) - 1}`;
 }
 
 const services = {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useChangeAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../styles/tokens';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -9,6 +10,8 @@ import { Text } from './Text';
 export function StepProgress({ stepIndex, stepCount, icon, title, titleVariant = 'title' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const positionText = t('common.stepCount', { position: stepIndex + 1, total: stepCount });
+  useChangeAnnouncement(`${positionText}, ${title}`);
   return (
     <>
       <View style={styles.bar} aria-hidden>
@@ -24,10 +27,8 @@ export function StepProgress({ stepIndex, stepCount, icon, title, titleVariant =
       </View>
       <View style={styles.heading}>
         <IconTile icon={icon} size={56} />
-        <View style={styles.text} aria-live="polite">
-          <Text variant="secondary">
-            {t('common.stepCount', { position: stepIndex + 1, total: stepCount })}
-          </Text>
+        <View style={styles.text}>
+          <Text variant="secondary">{positionText}</Text>
           <Text variant={titleVariant}>{title}</Text>
         </View>
       </View>

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { TYPOGRAPHY } from '../styles/tokens';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../styles/tokens';
 
 const HEADING_VARIANTS = ['display', 'title', 'cardTitle', 'section'];
 const MUTED_VARIANTS = ['secondary', 'caption'];
@@ -12,6 +12,7 @@ export function Text({ variant = 'body', color, align, style, ...textProps }) {
   return (
     <NativeText
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: color ?? defaultColor, textAlign: align }, style]}
       {...textProps}
     />

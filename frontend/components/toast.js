@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -48,12 +49,26 @@ function ToastMessage({ message, actionLabel, onAction }) {
 
 const TOAST_CONFIG = { message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} /> };
 
-/** Displays toasts. A native modal covers the app's host, so it needs its own. */
+/**
+ * Displays toasts. A native modal covers the app's host, so it needs its own.
+ * When a modal closes, its toast moves to the host below.
+ */
 export function ToastHost() {
+  const visibleToast = useRef(null);
   const { bottom } = useSafeAreaInsets();
   const animationConfig = { type: 'timing', duration: useTheme().reduceMotion ? 0 : MOTION_DURATION_MS };
+
+  useEffect(
+    () => () => {
+      if (visibleToast.current) Toast.show(visibleToast.current);
+    },
+    [],
+  );
+
   return (
     <Toast
+      onShow={(toast) => (visibleToast.current = toast)}
+      onHide={() => (visibleToast.current = null)}
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottom + BOTTOM_OFFSET}

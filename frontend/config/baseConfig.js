@@ -2,7 +2,7 @@
 const path = require('node:path');
 
 const APP_ID = 'app.evenkeel';
-const { NAVY } = require('../styles/brand.json');
+const { GREEN, NAVY } = require('../styles/brand.json');
 
 const getAssetPath = (fileName) => path.join(__dirname, '../assets', fileName);
 
@@ -14,6 +14,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: GREEN,
   icon: getAssetPath('icon.png'),
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
@@ -24,6 +25,8 @@ module.exports = {
       monochromeImage: getAssetPath('icon-foreground.png'),
       backgroundImage: getAssetPath('icon-background.png'),
     },
+    // Without it, Android 12 and later can deliver the focus timer's notification late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -39,7 +42,8 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: NAVY }],
     'expo-iap',
-    'expo-localization',
+    // The text is English, so a phone in a right-to-left language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     path.join(__dirname, 'withStorageCapacity.js'),
   ],
 };

@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect, useMemo } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo } from 'react';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
+import { useForeground } from './useForeground';
 
 const SocketContext = createContext(null);
 
@@ -28,6 +29,14 @@ export function SocketProvider({ children }) {
       socket?.disconnect();
     };
   }, [socket]);
+
+  // Restarting a disconnected socket skips the rest of its backoff delay.
+  const reconnect = useCallback(() => {
+    if (!socket || socket.connected) return;
+    socket.disconnect();
+    socket.connect();
+  }, [socket]);
+  useForeground(reconnect);
 
   return <SocketContext value={socket}>{children}</SocketContext>;
 }

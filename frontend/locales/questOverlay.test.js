@@ -1,3 +1,4 @@
+import { flattenMessages } from '../test/flattenMessages';
 import en from './en';
 import questOverlay from './en/questOverlay.json';
 import { QUEST_LANGUAGE, i18n } from './i18n';
@@ -7,12 +8,6 @@ const PLACEHOLDER_PATTERN = /{{\w+}}/g;
 const STANDARD_TERM_PATTERN = /spoon|capacity|(?<!the )\brest(s|ing|ed)?\b/i;
 // Text for a crisis, for other people, or that a stored answer depends on.
 const PLAIN_KEY_PATTERN = /^(support|companion|contacts|reportDocument|dimensions|flares\.severities)\./;
-
-function flattenMessages(messages, prefix = '') {
-  return Object.entries(messages).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[prefix + name, value]] : flattenMessages(value, `${prefix}${name}.`),
-  );
-}
 
 const standardMessages = new Map(flattenMessages(en));
 const questMessages = new Map(flattenMessages(questOverlay));

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ErrorBoundary } from '../components/errors/ErrorBoundary';
 import { renderScreenLayout } from '../components/errors/PageErrorBoundary';
-import { ToastHost } from '../components/toast';
+import { ToastHost, hideToast } from '../components/toast';
 import { useDeviceValue } from '../context/DeviceValuesContext';
 import { ReceivedInvitesProvider } from '../context/ReceivedInvitesContext';
 import { useLocalValue, useUser } from '../context/RecordsContext';
@@ -17,6 +17,9 @@ import { AppEffects } from './effects/AppEffects';
 import { COMMON_SCREENS, SCREENS_BY_STAGE, SIGN_IN_SCREENS } from './screens';
 
 const Stack = createStackNavigator();
+
+// A toast can name a task, and Support shows no task content.
+const LISTENERS = { Support: { focus: hideToast } };
 
 /** Returns the key of SCREENS_BY_STAGE that applies, or 'loading'. */
 function useStage() {
@@ -51,7 +54,7 @@ export function RootNavigator({ onReady }) {
         {/* A new navigationKey closes every page of the previous stage or account. */}
         <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
           {Object.entries(screens).map(([name, getComponent]) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+            <Stack.Screen key={name} name={name} getComponent={getComponent} listeners={LISTENERS[name]} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

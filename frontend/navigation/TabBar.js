@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -20,11 +20,17 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? colors.tones.GO.text : colors.textSecondary;
+        const positionText = t('announcements.tabPosition', {
+          position: index + 1,
+          total: state.routes.length,
+        });
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
+            // VoiceOver has no trait for the tab role.
+            aria-valuetext={Platform.OS === 'ios' ? positionText : undefined}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

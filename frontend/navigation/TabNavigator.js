@@ -4,7 +4,7 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-const TABS = [
+export const TABS = [
   {
     name: 'Today',
     icon: 'white-balance-sunny',

@@ -1,7 +1,7 @@
 import brand from './brand.json';
 
 const WHITE = '#FFFFFF';
-const { NAVY } = brand;
+const { GREEN, NAVY } = brand;
 
 /** Colours for content on a zone's gradient. */
 function buildGradientCard(endColor, accent) {
@@ -47,7 +47,7 @@ export const PALETTES = {
     outline: '#77879B',
     text: NAVY,
     textSecondary: '#53637A',
-    primary: '#0B7356',
+    primary: GREEN,
     onPrimary: WHITE,
     error: '#B3261E',
     scrim: 'rgba(13, 23, 38, 0.5)',

@@ -20,6 +20,11 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
 };
 
+// iOS scales text up to 3.6 times, at which a footer fills the screen and one word is wider than it.
+export const MAX_FONT_SCALE = 2;
+// Text in a header does not scroll, so it grows less than the page's.
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 export const SPACING = { tiny: 4, small: 8, gap: 12, card: 16, page: 20, large: 24 };
 export const RADIUS = { zoneCard: 28, card: 20, option: 16, tile: 12, round: 999 };
 export const MIN_TARGET_SIZE = Platform.select({ android: 48, default: 44 });

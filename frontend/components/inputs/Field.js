@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/tokens';
 import { Text } from '../Text';
 
-/** Shows an error, given as the `{ key, ...parameters }` of a message. */
+/** Shows and announces an error, given as the `{ key, ...parameters }` of a message. */
 export function FieldError({ error }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!error) return null;
-  const { key, ...parameters } = error;
+  const { key, ...parameters } = error || {};
+  const message = key && t(key, parameters);
+  useAnnouncement(message);
+  if (!message) return null;
   return (
-    <Text variant="secondary" color={colors.error} role="alert" aria-live="polite">
-      {t(key, parameters)}
+    <Text variant="secondary" color={colors.error} role="alert">
+      {message}
     </Text>
   );
 }

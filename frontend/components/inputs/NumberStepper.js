@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -20,7 +21,8 @@ export function NumberStepper({
   maxValue = Infinity,
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   const buttonStyle = [styles.button, { backgroundColor: colors.surfaceVariant }];
 
   function applyStep(difference) {
@@ -44,12 +46,20 @@ export function NumberStepper({
             aria-label={label}
             value={text}
             onChangeText={onChangeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             inputMode="decimal"
+            // The decimal pad of iOS has no return key; this adds a Done button above it.
+            enterKeyHint="done"
+            keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholder="–"
             placeholderTextColor={colors.textSecondary}
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}
-            style={[styles.input, { color: colors.text, borderColor: colors.divider }]}
+            style={[
+              styles.input,
+              { color: colors.text, borderColor: isFocused ? colors.primary : colors.divider },
+            ]}
           />
           {Boolean(unit) && <Text variant="secondary">{unit}</Text>}
         </View>
@@ -81,7 +91,10 @@ const styles = StyleSheet.create({
     width: 84,
     minHeight: BUTTON_HEIGHT,
     padding: 0,
-    borderBottomWidth: 1,
+    borderBottomWidth: 2,
+    // The border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     textAlign: 'center',
   },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useTheme } from '../../context/ThemeContext';
-import { BUTTON_HEIGHT, RADIUS, TYPOGRAPHY } from '../../styles/tokens';
+import { BUTTON_HEIGHT, MAX_FONT_SCALE, RADIUS, TYPOGRAPHY } from '../../styles/tokens';
 import { Field } from './Field';
 
 export function TextField({ label, isLabelHidden, hint, error, style, contentStyle, ...inputProps }) {
@@ -13,6 +13,7 @@ export function TextField({ label, isLabelHidden, hint, error, style, contentSty
         aria-label={label}
         error={Boolean(error)}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         outlineStyle={styles.outline}
         style={[styles.input, { backgroundColor: colors.surface }]}
         contentStyle={[inputProps.multiline && styles.multiline, contentStyle]}

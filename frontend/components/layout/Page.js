@@ -24,6 +24,7 @@ export function Page({ header, hero, footer, isScrollable = true, isTab, scrollK
       {isScrollable ? (
         <KeyboardAwareScrollView
           key={scrollKey}
+          tabIndex={0}
           bounces={!hero}
           bottomOffset={footerHeight + SPACING.large}
           keyboardShouldPersistTaps="handled"

@@ -1,19 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { RADIUS, SPACING } from '../../styles/tokens';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
+import { HEADER_MAX_FONT_SCALE, RADIUS, SPACING } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { ToastHost } from '../toast';
 
-/** The base of every modal. It is a native modal, so it holds focus and closes on Android's back. */
-export function BottomSheet({ visible, onClose, title, children }) {
+function OpenSheet({ onClose, title, children }) {
   const { t } = useTranslation();
   const { colors, reduceMotion } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  const isFocused = useIsFocused();
+  useChangeAnnouncement(title);
+  // A native modal would cover the page that a link or a notification opens above this one.
+  if (!isFocused) return null;
 
   return (
     <Modal
@@ -25,15 +29,15 @@ export function BottomSheet({ visible, onClose, title, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { backgroundColor: colors.scrim }]}>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onClose}
+        {/* Not a Pressable, so that focus starts in the sheet. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
           style={[styles.backdrop, { minHeight: insets.top + SPACING.large }]}
         />
         <View style={[styles.sheet, { backgroundColor: colors.background }]} onAccessibilityEscape={onClose}>
           <View style={styles.header}>
-            <Text variant="cardTitle" style={styles.title}>
+            <Text variant="cardTitle" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -49,6 +53,11 @@ export function BottomSheet({ visible, onClose, title, children }) {
       <ToastHost />
     </Modal>
   );
+}
+
+/** The base of every modal. It is a native modal, so it holds focus and closes on Android's back. */
+export function BottomSheet({ visible, ...sheetProps }) {
+  return visible ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({

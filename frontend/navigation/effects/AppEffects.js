@@ -1,5 +1,6 @@
 import { ErrorBoundary } from '../../components/errors/ErrorBoundary';
 import { useForeground } from '../../context/useForeground';
+import { AnnouncementEffects } from './AnnouncementEffects';
 import { ContactEffects } from './ContactEffects';
 import { DataEffects } from './DataEffects';
 import { FocusEffects } from './FocusEffects';
@@ -8,6 +9,7 @@ import { SensoryEffects } from './SensoryEffects';
 import { SubscriptionEffects } from './SubscriptionEffects';
 
 const EFFECTS = {
+  AnnouncementEffects,
   ContactEffects,
   DataEffects,
   FocusEffects,
