@@ -20,7 +20,7 @@ import {
   validateMiniGoal,
 } from '../../domain/projects';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
+import { useItemForm } from '../../hooks/useItemForm';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useSubscription } from '../../hooks/useSubscription';
 import { describeDates } from './describeProject';
@@ -37,8 +37,9 @@ export function MiniGoalEditorPage({ route }) {
   const project = useItem('project', projectId);
   const storedMiniGoal = useItem('miniGoal', miniGoalId);
   const [isOfferingExtension, setIsOfferingExtension] = useState(false);
-  const { values, errors, isDirty, setFields, submit } = useForm(
-    () => storedMiniGoal ?? createMiniGoal(createId(), project, today),
+  const { values, errors, isDirty, setFields, submit } = useItemForm(
+    storedMiniGoal,
+    () => createMiniGoal(createId(), project, today),
     validateMiniGoal,
   );
   const { leavePage, discardModalProps } = useDiscardGuard(isDirty);

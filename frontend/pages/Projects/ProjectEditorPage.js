@@ -22,7 +22,7 @@ import {
   validateProject,
 } from '../../domain/projects';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
+import { useItemForm } from '../../hooks/useItemForm';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useSubscription } from '../../hooks/useSubscription';
 import { OfferModal } from './OfferModal';
@@ -50,8 +50,9 @@ export function ProjectEditorPage({ route }) {
   const miniGoals = listMiniGoals(useItems('miniGoal'), projectId);
   const [isNew] = useState(!storedProject);
   const [isOfferingMove, setIsOfferingMove] = useState(false);
-  const { values, errors, isDirty, setFields, submit } = useForm(
-    () => storedProject ?? createProject(projectId, today),
+  const { values, errors, isDirty, setFields, submit } = useItemForm(
+    storedProject,
+    () => createProject(projectId, today),
     validateProject,
   );
   const { leavePage, discardModalProps } = useDiscardGuard(isDirty);

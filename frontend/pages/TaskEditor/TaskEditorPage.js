@@ -17,7 +17,7 @@ import { isRecurring } from '../../domain/recurrence';
 import { createTask, isTaskDone, normalizeTask, skipOccurrence, validateTask } from '../../domain/tasks';
 import { hasErrors } from '../../domain/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
+import { useItemForm } from '../../hooks/useItemForm';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useStartTask } from '../../hooks/useStartTask';
 import { formatRelativeDate } from '../../locales/formatDates';
@@ -35,8 +35,9 @@ export function TaskEditorPage({ navigation, route }) {
   const startTask = useStartTask();
   const today = useToday();
   const storedTask = useItem('task', route.params?.taskId);
-  const { values, errors, isDirty, setFields, submit } = useForm(
-    () => storedTask ?? createTask({ id: createId(), now: clock.now(), ...route.params?.initialFields }),
+  const { values, errors, isDirty, setFields, submit } = useItemForm(
+    storedTask,
+    () => createTask({ id: createId(), now: clock.now(), ...route.params?.initialFields }),
     validateTask,
   );
   const { leavePage, discardModalProps } = useDiscardGuard(isDirty);

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildTask } from '../../test/builders';
-import { chooseOption, enterText, pressControl, readStoredItems, renderApp } from '../../test/renderApp';
+import {
+  chooseOption,
+  enterText,
+  pressControl,
+  readStoredItems,
+  renderApp,
+  resumeAt,
+} from '../../test/renderApp';
 
 async function openNewTask(options) {
   const services = await renderApp(options);
@@ -64,4 +71,25 @@ test('Undo restores a deleted task', async () => {
   await pressControl('Undo');
 
   expect(await readStoredItems(services, 'task')).toMatchObject([{ title: 'Buy stamps' }]);
+});
+
+test('saving keeps a completion that synced while the editor was open', async () => {
+  const task = buildTask({ title: 'Buy stamps' });
+  const services = await renderApp({ changes: [task] });
+  await pressControl('Buy stamps');
+  await enterText('Task', 'Buy six stamps');
+  const data = { ...task.data, status: 'done' };
+  services.server.outgoingRecords.push({
+    ...task,
+    data,
+    deleted: false,
+    updatedAt: new Date('2027-02-09T09:31').toISOString(),
+  });
+  await resumeAt(services, '2027-02-09T09:32');
+
+  await pressControl('Save');
+
+  expect(await readStoredItems(services, 'task')).toMatchObject([
+    { title: 'Buy six stamps', status: 'done' },
+  ]);
 });
