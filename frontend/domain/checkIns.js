@@ -15,6 +15,8 @@ import {
 export const CHECK_IN_KINDS = ['morning', 'midday', 'evening'];
 
 const DRAFT_LIFETIME_MINUTES = 180;
+const DRAFT_IDLE_MINUTES = 10;
+const ZONE_CORRECTION_MINUTES = 10;
 const EARLY_CHECK_IN_MINUTES = 120;
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -40,15 +42,22 @@ export function findCurrentCheckIn(checkIns, today, dayStartTime) {
   return listSubmittedToday(checkIns, today, dayStartTime).findLast(getEffectiveZone);
 }
 
+/** The evening lasts until the day's end or, when its time falls after the day's start, until the morning is near. */
+function isEvening(nowOffset, morningOffset, eveningOffset) {
+  const elapsedMinutes = nowOffset - (eveningOffset - EARLY_CHECK_IN_MINUTES);
+  if (eveningOffset >= morningOffset) return elapsedMinutes >= 0;
+  return (elapsedMinutes + MINUTES_PER_DAY) % MINUTES_PER_DAY < morningOffset - eveningOffset;
+}
+
 /** Returns the kind that fits now. completedKinds are the kinds of today's check-ins. */
 export function suggestCheckInKind({ checkinTimes, dayStartTime }, now, completedKinds) {
   const nowOffset = getDayOffset(toTimeOfDay(now), dayStartTime);
   const middayTime = checkinTimes.midday ?? USER_DEFAULTS.checkinTimes.midday;
-  if (nowOffset >= getDayOffset(checkinTimes.evening, dayStartTime) - EARLY_CHECK_IN_MINUTES)
-    return 'evening';
+  const morningOffset = getDayOffset(checkinTimes.morning, dayStartTime);
+  if (isEvening(nowOffset, morningOffset, getDayOffset(checkinTimes.evening, dayStartTime))) return 'evening';
   const morningEndOffset = Math.max(
     getDayOffset(middayTime, dayStartTime),
-    getDayOffset(checkinTimes.morning, dayStartTime) + EARLY_CHECK_IN_MINUTES,
+    morningOffset + EARLY_CHECK_IN_MINUTES,
   );
   return completedKinds.length === 0 && nowOffset < morningEndOffset ? 'morning' : 'midday';
 }
@@ -70,6 +79,7 @@ export function createDraft({ uniqueId, kind, now, dayStartTime }) {
     kind,
     localDate,
     openedAt: now.toISOString(),
+    activeAt: now.toISOString(),
     stepIndex: 0,
     values: {},
     taskIds: [],
@@ -109,6 +119,16 @@ export function copyLastAnswers(draft, lastCheckIn, questionnaire) {
 
 export function isDraftExpired(draft, now) {
   return Math.abs(differenceInMinutes(now, draft.openedAt)) >= DRAFT_LIFETIME_MINUTES;
+}
+
+/** Tells whether an open page's draft has expired, and the member is not in the middle of answering it. */
+export function isDraftAbandoned(draft, now) {
+  return isDraftExpired(draft, now) && differenceInMinutes(now, draft.activeAt) >= DRAFT_IDLE_MINUTES;
+}
+
+/** Tells whether a zone picked at now corrects checkIn. A later pick is a new check-in, so history keeps both. */
+export function isZoneCorrection(checkIn, now) {
+  return differenceInMinutes(now, checkIn.at) < ZONE_CORRECTION_MINUTES;
 }
 
 /** Returns the answer's number, null when unanswered, or NaN when the text is not a number in range. */

@@ -6,6 +6,7 @@ import {
   findCurrentCheckIn,
   findLastAnsweredCheckIn,
   findNextCheckInTime,
+  isDraftAbandoned,
   isDraftExpired,
   scoreAnswers,
   suggestCheckInKind,
@@ -129,4 +130,21 @@ describe('short check-ins', () => {
 
     expect(findLastAnsweredCheckIn([lastCheckIn, pickedCheckIn])).toBe(lastCheckIn);
   });
+});
+
+test.each([
+  ['00:45', 'evening'],
+  ['09:00', 'morning'],
+  ['15:00', 'midday'],
+  ['23:00', 'evening'],
+])('with an evening review after midnight, %s suggests %s', (time, expectedKind) => {
+  const user = { checkinTimes: { morning: '09:00', evening: '00:30' }, dayStartTime: '00:00' };
+
+  expect(suggestCheckInKind(user, new Date(`2027-02-09T${time}`), [])).toBe(expectedKind);
+});
+
+test('an expired draft is not abandoned while the member is answering it', () => {
+  const draft = { openedAt: new Date('2027-02-09T09:00'), activeAt: new Date('2027-02-09T11:58') };
+
+  expect(isDraftAbandoned(draft, new Date('2027-02-09T12:01'))).toBe(false);
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { computeZone } from '../../domain/zone';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useQuestionnaire } from '../../hooks/useQuestionnaire';
 import { getDimensionIcon } from '../../styles/icons';
 import { SPACING } from '../../styles/tokens';
@@ -9,9 +10,19 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 const MIN_FILL_PERCENT = 12;
+const MAX_SINGLE_ROW_COUNT = 5;
+const MAX_COLUMN_COUNT = 4;
 
-function DimensionTile({ dimension, score }) {
+/** Returns the item width that spreads tileCount tiles evenly over their rows, or undefined for one row. */
+function getMinItemWidth(tileCount) {
+  if (tileCount <= MAX_SINGLE_ROW_COUNT) return undefined;
+  const columnCount = Math.ceil(tileCount / Math.ceil(tileCount / MAX_COLUMN_COUNT));
+  return `${100 / (columnCount + 0.5)}%`;
+}
+
+function DimensionTile({ dimension, score, minWidth }) {
   const { t } = useTranslation();
+  const isSmall = useIsNarrowWindow();
   const { container, fill } =
     useTheme().colors.tones[computeZone([{ score, stopThreshold: dimension.stopThreshold }])];
   const capacity = Math.round(100 * (1 - score));
@@ -24,9 +35,9 @@ function DimensionTile({ dimension, score }) {
       accessible
       role="img"
       aria-label={t('zoneResult.tile', { name: dimension.name, capacity })}
-      style={styles.item}
+      style={[styles.item, { minWidth }]}
     >
-      <View style={[styles.tile, { backgroundColor: container }]}>
+      <View style={[styles.tile, isSmall && styles.smallTile, { backgroundColor: container }]}>
         <View
           style={[styles.fill, { height: `${Math.max(capacity, MIN_FILL_PERCENT)}%`, backgroundColor: fill }]}
         />
@@ -48,7 +59,12 @@ export function DimensionTiles({ dimensionScores }) {
   return (
     <View style={styles.row}>
       {scoredDimensions.map((dimension) => (
-        <DimensionTile key={dimension.id} dimension={dimension} score={dimensionScores[dimension.id]} />
+        <DimensionTile
+          key={dimension.id}
+          dimension={dimension}
+          score={dimensionScores[dimension.id]}
+          minWidth={getMinItemWidth(scoredDimensions.length)}
+        />
       ))}
     </View>
   );
@@ -58,11 +74,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+    justifyContent: 'space-evenly',
     columnGap: 2,
     rowGap: SPACING.gap,
+    marginHorizontal: -SPACING.gap,
   },
-  item: { alignItems: 'center', gap: SPACING.tiny, minWidth: 65, maxWidth: 140 },
+  item: { alignItems: 'center', gap: SPACING.tiny, maxWidth: 140 },
   tile: {
     width: 56,
     height: 56,
@@ -71,5 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  smallTile: { width: 44, height: 44, borderRadius: 14 },
   fill: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });

@@ -7,10 +7,12 @@ import { ChoiceModal } from '../../components/modals/ChoiceModal';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { CHECK_IN_KINDS } from '../../domain/checkIns';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 /** The title is a button that changes the kind of check-in. */
 export function CheckInHeader({ kind, onChangeKind }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [isChoosingKind, setIsChoosingKind] = useState(false);
   return (
     <PageHeader exit="close">
@@ -19,10 +21,10 @@ export function CheckInHeader({ kind, onChangeKind }) {
         onPress={() => setIsChoosingKind(true)}
         style={styles.button}
       >
-        <Text variant="section" style={styles.title}>
+        <Text role="heading" variant={isNarrow ? 'button' : 'section'} style={styles.title}>
           {t(`checkIn.kinds.${kind}`)}
         </Text>
-        <Icon name="menu-down" />
+        <Icon name="menu-down" size={20} />
       </Touchable>
       <ChoiceModal
         visible={isChoosingKind}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Page } from '../../components/layout/Page';
+import { Note } from '../../components/Note';
 import { StepProgress } from '../../components/StepProgress';
 import { useItems, useUser } from '../../context/RecordsContext';
 import { useServices } from '../../context/ServicesContext';
@@ -86,6 +87,7 @@ export function CheckInPage({ navigation, route }) {
         </>
       }
     >
+      {stepIndex === 0 && draft.isRestarted && <Note icon="clock-outline" text={t('checkIn.restarted')} />}
       {stepIndex === 0 && (
         <Shortcuts
           copiedFromDate={draft.copiedFromDate}

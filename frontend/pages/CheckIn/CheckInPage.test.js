@@ -102,3 +102,23 @@ test('F6: a review submitted after midnight counts for the day it was opened, an
   expect(await readStoredItems(services, 'taskCompletion')).toMatchObject([{ localDate: '2027-02-17' }]);
   expect(screen.getByText('You have room today.')).toBeOnTheScreen();
 });
+
+test('a page left open for days drops its answers and counts for the current date', async () => {
+  const services = await startCheckIn('No');
+
+  await resumeAt(services, '2027-02-12T09:00');
+  await pressControl('Finish here');
+
+  expect(await readStoredItems(services, 'checkIn')).toMatchObject([
+    { localDate: '2027-02-12', answers: [] },
+  ]);
+});
+
+test('a result left open overnight gives way to Today', async () => {
+  const services = await startCheckIn('No');
+  await pressControl('Finish here');
+
+  await resumeAt(services, '2027-02-10T09:00');
+
+  expect(screen.getByText('No zone yet')).toBeOnTheScreen();
+});

@@ -23,7 +23,7 @@ export function TodayPage() {
       {!zone && <QuickCheckInRow />}
       <SyncNotice />
       {zone === 'Stop' ? (
-        <StopPlan checkIn={checkIn} />
+        <StopPlan />
       ) : (
         <>
           {checkIn && <DimensionTiles dimensionScores={checkIn.dimensionScores} />}

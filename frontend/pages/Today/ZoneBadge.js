@@ -32,7 +32,7 @@ export function ZoneBadge({ zone, cardColors }) {
       >
         {badge}
       </Touchable>
-      <PickZoneModal visible={isPickingZone} onClose={() => setIsPickingZone(false)} zone={zone} />
+      <PickZoneModal visible={isPickingZone} onClose={() => setIsPickingZone(false)} />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { computeCapacity, getEffectiveZone } from '../../domain/zone';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useTodayItems } from '../../hooks/useTodayItems';
 import { ZONE_ICONS } from '../../styles/icons';
+import { useCloseOnLaterDate } from './useCloseOnLaterDate';
 import { ZoneReasons } from './ZoneReasons';
 
 // Stands in when another phone deletes the check-in while this page is open.
@@ -35,6 +36,7 @@ export function ZoneResultPage({ navigation, route }) {
   const leaveLabel = t(hasRecoveryActions && !hasChosenAction ? 'common.notNow' : 'zoneResult.toToday');
   const goToToday = () => navigation.popTo('Tabs', { screen: 'Today' });
 
+  useCloseOnLaterDate();
   useEffect(() => AccessibilityInfo.announceForAccessibility(t(`zones.${zoneName}`)), [t, zoneName]);
 
   return (
