@@ -18,6 +18,12 @@ export function listEssentials(tasks, date) {
   return sortByField(tasks.filter(isListed), 'title');
 }
 
+/** Drops the tasks that one of completions names. Another phone's later edit can leave such a task open. */
+export function omitCompletedTasks(tasks, completions) {
+  const completedIds = new Set(completions.map(({ taskId }) => taskId));
+  return tasks.filter(({ id }) => !completedIds.has(id));
+}
+
 /** Returns the tasks that Today shows in zone, which is null when unknown. */
 export function buildDayPlan(tasks, zone, today, isPaused = false) {
   if (zone === 'Stop') return { routines: [], topTasks: [], deferredTasks: [] };

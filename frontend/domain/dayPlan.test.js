@@ -1,4 +1,10 @@
-import { buildDayPlan, computeRemainingLoad, listDueRoutines, listEssentials } from './dayPlan';
+import {
+  buildDayPlan,
+  computeRemainingLoad,
+  listDueRoutines,
+  listEssentials,
+  omitCompletedTasks,
+} from './dayPlan';
 import { createTask } from './tasks';
 
 const TODAY = '2027-02-09';
@@ -51,4 +57,10 @@ describe('with essentials', () => {
   test('those that are due or done today are listed', () => {
     expect(listIds(listEssentials(routines, TODAY))).toEqual(['cat', 'meds']);
   });
+});
+
+test('a task that a completion names is omitted, even while it is open', () => {
+  const tasks = [{ id: 'meds' }, { id: 'stretch' }];
+
+  expect(omitCompletedTasks(tasks, [{ taskId: 'meds' }])).toEqual([{ id: 'stretch' }]);
 });

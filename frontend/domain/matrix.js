@@ -60,11 +60,6 @@ export function moveTask(task, quadrant) {
   return [saveItem('task', { ...task, ...quadrant.fields })];
 }
 
-/** Reopens a one-off task from an earlier day. Its taskCompletion stays, so that day's history is unchanged. */
-export function reopenEarlierTask(task) {
-  return [saveItem('task', { ...task, status: 'open', completedAt: null })];
-}
-
 function normalizeText(text) {
   return text
     .normalize('NFD')

@@ -7,6 +7,7 @@ import { getLimits, validateText } from './validation';
 
 const LOAD_COSTS = { low: 1, high: 3 };
 const LAST_DATE = '9999-12-31';
+const REOPENED_FIELDS = { status: 'open', completedAt: null };
 
 export function createTask({ id, now, ...fields }) {
   const defaults = {
@@ -81,12 +82,20 @@ export function undoCompletion(completion, task) {
   if (!task) return [deletion];
   const reopenedTask = {
     ...task,
-    status: 'open',
-    completedAt: null,
+    ...REOPENED_FIELDS,
     dueDate: isRecurring(task) ? completion.previousDueDate : task.dueDate,
     lastDoneDate: completion.previousLastDoneDate,
   };
   return [saveItem('task', reopenedTask), deletion];
+}
+
+/**
+ * Returns the changes that reopen a task that has no taskCompletion for today: a one-off task from an earlier day,
+ * whose history stays, or a routine whose completion was not stored or has not synced.
+ */
+export function reopenWithoutCompletion(task, today) {
+  const fields = isRecurring(task) ? { dueDate: today, lastDoneDate: null } : REOPENED_FIELDS;
+  return [saveItem('task', { ...task, ...fields })];
 }
 
 /** Returns a recurring task moved to its next occurrence. Nothing records that one was skipped. */
@@ -137,7 +146,7 @@ function normalizeRecurrence({ recurrence, daysOfWeek, intervalDays, dayOfMonth 
 
 /**
  * Returns a valid task as it is stored. A recurring task's dueDate is its first occurrence from the chosen date.
- * Without one it counts from today, or from tomorrow when the task was done today.
+ * Without one it counts from today, or from tomorrow when the task was done today. A done task that is made to recur reopens.
  */
 export function normalizeTask(task, today) {
   const startDate = task.dueDate ?? (task.lastDoneDate === today ? shiftDate(today, 1) : today);
@@ -149,6 +158,10 @@ export function normalizeTask(task, today) {
     steps: normalizeSteps(task.steps),
   };
   return isRecurring(task)
-    ? { ...normalizedTask, dueDate: getFirstDueDate(normalizedTask, startDate) }
+    ? {
+        ...normalizedTask,
+        ...(task.status === 'done' && REOPENED_FIELDS),
+        dueDate: getFirstDueDate(normalizedTask, startDate),
+      }
     : normalizedTask;
 }

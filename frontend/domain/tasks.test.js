@@ -5,6 +5,7 @@ import {
   getLoadCost,
   listPastDueTasks,
   normalizeTask,
+  reopenWithoutCompletion,
   skipOccurrence,
   validateTask,
 } from './tasks';
@@ -103,4 +104,18 @@ test.each([
 
 test('a step over the length limit is an error', () => {
   expect(validateTask(buildTask({ steps: [{ text: 'a'.repeat(501) }] })).steps).toMatchObject({ count: 1 });
+});
+
+test('a done task that is made to recur reopens', () => {
+  const task = buildRoutine({ status: 'done', completedAt: NOW.toISOString() });
+
+  expect(normalizeTask(task, TODAY)).toMatchObject({ status: 'open', completedAt: null });
+});
+
+test('a routine reopened without its completion is due today', () => {
+  const task = buildRoutine({ lastDoneDate: TODAY, dueDate: '2027-02-10' });
+
+  expect(reopenWithoutCompletion(task, TODAY)).toMatchObject([
+    { data: { dueDate: TODAY, lastDoneDate: null } },
+  ]);
 });

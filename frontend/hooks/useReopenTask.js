@@ -1,18 +1,22 @@
+import { useCallback } from 'react';
 import { useSession } from '../context/SessionContext';
 import { restoreSteps } from '../domain/steps';
 import { undoCompletion } from '../domain/tasks';
 import { useRecordWriter } from './useRecordWriter';
 import { useStepBackup } from './useStepBackup';
 
-/** Returns a function that deletes a completion and restores its task's dates and steps. */
+/** Returns a stable function that deletes a completion and restores its task's dates and steps. */
 export function useReopenTask() {
   const { store } = useSession();
   const { write } = useRecordWriter();
   const { getPreviousSteps } = useStepBackup();
 
-  return (completion) => {
-    const task = store.getItem('task', completion.taskId);
-    const restoredTask = task && { ...task, steps: restoreSteps(task.steps, getPreviousSteps(completion)) };
-    return write(undoCompletion(completion, restoredTask));
-  };
+  return useCallback(
+    (completion) => {
+      const task = store.getItem('task', completion.taskId);
+      const restoredTask = task && { ...task, steps: restoreSteps(task.steps, getPreviousSteps(completion)) };
+      return write(undoCompletion(completion, restoredTask));
+    },
+    [store, write, getPreviousSteps],
+  );
 }

@@ -8,7 +8,7 @@ import { getTaskQuadrant, getTaskState } from '../../domain/matrix';
 import { formatRelativeDate } from '../../locales/formatDates';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
-import { Checkbox } from '../inputs/Checkbox';
+import { TaskCheckbox } from '../tasks/TaskCheckbox';
 import { useTaskSubtitle } from '../tasks/useTaskSubtitle';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -56,7 +56,7 @@ export const TaskCard = memo(function TaskCard({ task, isCompact, onMoveRequest,
         { backgroundColor: colors.surface, borderColor: colors.divider },
       ]}
     >
-      <Checkbox
+      <TaskCheckbox
         label={task.title}
         isChecked={isDone}
         size={isCompact ? 26 : 30}

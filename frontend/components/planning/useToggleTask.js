@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../context/ClockContext';
-import { useSession } from '../../context/SessionContext';
+import { useItem } from '../../context/RecordsContext';
 import { saveItem } from '../../domain/changes';
-import { getTaskState, reopenEarlierTask } from '../../domain/matrix';
+import { getTaskState } from '../../domain/matrix';
 import { isRecurring } from '../../domain/recurrence';
-import { getCompletionId } from '../../domain/tasks';
+import { getCompletionId, reopenWithoutCompletion } from '../../domain/tasks';
 import { useCompleteTask } from '../../hooks/useCompleteTask';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useReopenTask } from '../../hooks/useReopenTask';
@@ -12,23 +12,22 @@ import { useReopenTask } from '../../hooks/useReopenTask';
 /** Returns `isDone`, and the checkbox's `toggleTask`, which is null for a routine that was done before today. */
 export function useToggleTask(task) {
   const { t } = useTranslation();
-  const { store } = useSession();
   const { writeWithUndo } = useRecordWriter();
   const completeTask = useCompleteTask();
   const reopenTask = useReopenTask();
   const today = useToday();
+  const completion = useItem('taskCompletion', getCompletionId(task.id, today));
 
-  function untickTask() {
-    const completion = store.getItem('taskCompletion', getCompletionId(task.id, today));
-    if (completion) return reopenTask(completion);
+  function reopenWithUndo() {
     return writeWithUndo({
-      changes: reopenEarlierTask(task),
+      changes: reopenWithoutCompletion(task, today),
       undoChanges: [saveItem('task', task)],
       message: t('matrix.reopened', { title: task.title }),
     });
   }
 
+  if (completion) return { isDone: true, toggleTask: () => reopenTask(completion) };
   if (getTaskState(task, today) !== 'done') return { isDone: false, toggleTask: () => completeTask(task) };
   const canUntick = !isRecurring(task) || task.lastDoneDate === today;
-  return { isDone: true, toggleTask: canUntick ? untickTask : null };
+  return { isDone: true, toggleTask: canUntick ? reopenWithUndo : null };
 }

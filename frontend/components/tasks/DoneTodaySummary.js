@@ -4,8 +4,8 @@ import { useReopenTask } from '../../hooks/useReopenTask';
 import { useTodayItems } from '../../hooks/useTodayItems';
 import { ListCard } from '../Card';
 import { Collapsible } from '../Collapsible';
-import { Checkbox } from '../inputs/Checkbox';
 import { ListRow } from '../ListRow';
+import { TaskCheckbox } from './TaskCheckbox';
 
 /** Today's completions, collapsed to their count. Unticking one reopens its task. */
 export function DoneTodaySummary() {
@@ -20,7 +20,9 @@ export function DoneTodaySummary() {
         {completions.map((completion) => (
           <ListRow
             key={completion.id}
-            leading={<Checkbox label={completion.title} isChecked onPress={() => reopenTask(completion)} />}
+            leading={
+              <TaskCheckbox label={completion.title} isChecked onPress={() => reopenTask(completion)} />
+            }
             title={completion.title}
             subtitle={toTimeOfDay(completion.at)}
           />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getLoadCost, isEssentialTask } from '../../domain/tasks';
 import { useCompleteTask } from '../../hooks/useCompleteTask';
 import { Chip } from '../Chip';
-import { Checkbox } from '../inputs/Checkbox';
 import { ListRow } from '../ListRow';
+import { TaskCheckbox } from './TaskCheckbox';
 import { useTaskSubtitle } from './useTaskSubtitle';
 
 /** An open task in a ListCard. The checkbox completes it and the text opens the editor. */
@@ -16,7 +16,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
   const subtitle = useTaskSubtitle(task);
   return (
     <ListRow
-      leading={<Checkbox label={task.title} onPress={() => completeTask(task)} />}
+      leading={<TaskCheckbox label={task.title} onPress={() => completeTask(task)} />}
       title={task.title}
       subtitle={subtitle}
       trailing={

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../context/ClockContext';
 import { useItem } from '../../context/RecordsContext';
-import { toTimeOfDay } from '../../domain/dates';
+import { toDateString, toTimeOfDay } from '../../domain/dates';
 import { countDoneSteps } from '../../domain/steps';
 import { getCompletionId, isEssentialTask } from '../../domain/tasks';
-import { formatRelativeDate } from '../../locales/formatDates';
+import { formatDate, formatRelativeDate } from '../../locales/formatDates';
 import { describeSchedule } from './describeSchedule';
 
 /** Returns the task's schedule, or when an essential was last done, followed by the progress of its steps. */
@@ -19,7 +19,13 @@ export function useTaskSubtitle(task) {
   function describeLastDone() {
     const date = formatRelativeDate(lastDoneDate, today);
     if (!lastCompletion) return t('tasks.lastDone', { date });
-    return t('tasks.lastDoneAt', { date, time: toTimeOfDay(lastCompletion.at) });
+    // After midnight, lastDoneDate can be the previous date, which with the time would be 24 hours early.
+    const calendarDate = toDateString(lastCompletion.at);
+    const isUnambiguous = lastDoneDate === calendarDate || lastDoneDate === today;
+    return t('tasks.lastDoneAt', {
+      date: isUnambiguous ? date : formatDate(calendarDate, 'dayMonth'),
+      time: toTimeOfDay(lastCompletion.at),
+    });
   }
 
   return [

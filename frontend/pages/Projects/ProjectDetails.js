@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Collapsible } from '../../components/Collapsible';
-import { Checkbox } from '../../components/inputs/Checkbox';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TaskCheckbox } from '../../components/tasks/TaskCheckbox';
 import { Text } from '../../components/Text';
 import { useToday } from '../../context/ClockContext';
 import { isWithinProject, saveMiniGoal } from '../../domain/projects';
@@ -36,7 +36,7 @@ function MiniGoalRow({ miniGoal, project }) {
 
   return (
     <ListRow
-      leading={<Checkbox label={title} isChecked={done} disabled={!canEdit} onPress={toggleMiniGoal} />}
+      leading={<TaskCheckbox label={title} isChecked={done} disabled={!canEdit} onPress={toggleMiniGoal} />}
       title={title}
       subtitle={done || isWithinProject(due, project) ? date : t('projects.outsideDates', { date })}
       onPress={canEdit ? openEditor : undefined}

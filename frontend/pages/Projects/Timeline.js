@@ -11,6 +11,7 @@ import { clampToProject } from '../../domain/projects';
 import { TIMELINE_SCALES, createTimelineLayout, getDateAtX } from '../../domain/timeline';
 import { formatDate } from '../../locales/formatDates';
 import { SPACING } from '../../styles/tokens';
+import { isSameYear } from './describeProject';
 import { TimelineChart } from './TimelineChart';
 import { TimelineLaneLabel } from './TimelineLaneLabel';
 
@@ -21,7 +22,7 @@ const HORIZONTAL_INSET = 2 * (SPACING.page + SPACING.card + 1);
 
 function describeVisibleMonths(layout, scrollOffset, t) {
   const dates = [scrollOffset, scrollOffset + layout.viewportWidth - 1].map((x) => getDateAtX(layout, x));
-  const start = formatDate(dates[0], 'shortMonth');
+  const start = formatDate(dates[0], isSameYear(...dates) ? 'shortMonth' : 'shortMonthYear');
   const end = formatDate(dates[1], 'shortMonthYear');
   return dates[0].slice(0, 7) === dates[1].slice(0, 7) ? end : t('projects.range', { start, end });
 }
@@ -104,7 +105,7 @@ export function Timeline({ summaries, selectedSummary, onSelect }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="bodyStrong" style={styles.months}>
+        <Text variant="label" style={styles.months}>
           {describeVisibleMonths(layout, scrollOffset, t)}
         </Text>
         <ScalePicker value={scale} onChange={setScale} />

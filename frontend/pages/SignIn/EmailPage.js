@@ -19,7 +19,7 @@ export function EmailPage({ navigation }) {
   async function sendCode() {
     const email = text.trim();
     if (!isEmailAddress(email)) request.setError({ key: 'signIn.emailInvalid' });
-    else if (await request.run(() => requestCode(client, email)))
+    else if (!request.isBusy && (await request.run(() => requestCode(client, email))))
       navigation.navigate('VerifyCode', { email });
   }
 

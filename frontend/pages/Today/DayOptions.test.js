@@ -39,6 +39,33 @@ describe('one-tap check-in', () => {
     expect(screen.getByText('Rest counts. The tasks can wait.')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['hours later is a new check-in', '2027-02-09T08:00', 2],
+    ['minutes later corrects the check-in', '2027-02-09T09:25', 1],
+  ])('a zone changed %s', async (_name, checkInTime, expectedCheckInCount) => {
+    const services = await renderApp({ changes: [buildZone('Stop', checkInTime)] });
+
+    await tapControls(['Change zone'], [/^Caution/, 'radio']);
+
+    expect(await readStoredItems(services, 'checkIn')).toHaveLength(expectedCheckInCount);
+  });
+
+  test('a zone picked in the morning leaves the mid-day check-in to come', async () => {
+    await renderApp({ changes: [buildZone('GO')] });
+
+    await tapControls(['GO: pick a zone'], [/^Caution/, 'radio']);
+
+    expect(screen.getByText('Next check-in 13:00')).toBeOnTheScreen();
+  });
+
+  test('picking the current zone keeps its capacity', async () => {
+    await renderApp({ changes: [buildZone('GO')] });
+
+    await tapControls(['GO: pick a zone'], [/^GO/, 'radio']);
+
+    expect(screen.getByLabelText('Capacity 100')).toBeOnTheScreen();
+  });
+
   test('a zone picked on the first page is stored without scores', async () => {
     const services = await renderApp();
 
@@ -71,6 +98,27 @@ describe('essentials', () => {
 
     expect(screen.getByRole('checkbox', { name: 'Take meds' })).toBeChecked();
     expect(screen.getByText('Last done today at 09:30')).toBeOnTheScreen();
+  });
+
+  test('one done today is ticked even without its completion', async () => {
+    const essential = buildEssential({ lastDoneDate: TEST_TODAY, dueDate: '2027-02-10' });
+
+    await renderApp({ changes: [buildZone('Stop'), essential] });
+
+    expect(screen.getByRole('checkbox', { name: 'Take meds' })).toBeChecked();
+  });
+
+  test('one done after midnight shows the calendar date of its time', async () => {
+    const services = await renderApp({
+      user: { dayStartTime: '04:00' },
+      changes: [buildEssential()],
+      now: '2027-02-10T03:00',
+    });
+    await pressControl('Take meds', 'checkbox');
+
+    await resumeAt(services, '2027-02-10T09:00');
+
+    expect(screen.getByText('Last done 10 February at 03:00')).toBeOnTheScreen();
   });
 
   test('Support shows none', async () => {

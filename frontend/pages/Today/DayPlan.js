@@ -10,9 +10,10 @@ import { DoneTodaySummary } from '../../components/tasks/DoneTodaySummary';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useToday } from '../../context/ClockContext';
 import { useItems } from '../../context/RecordsContext';
-import { buildDayPlan } from '../../domain/dayPlan';
+import { buildDayPlan, omitCompletedTasks } from '../../domain/dayPlan';
 import { usePause } from '../../hooks/usePause';
 import { useRunningSession } from '../../hooks/useRunningSession';
+import { useTodayItems } from '../../hooks/useTodayItems';
 import { StartTaskRow } from './StartTaskRow';
 
 /** The tasks that fit zone. Today does not render it in Stop. */
@@ -20,12 +21,13 @@ export function DayPlan({ zone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tasks = useItems('task');
+  const completions = useTodayItems('taskCompletion');
   const today = useToday();
   const { isPaused } = usePause();
   const hasRunningSession = Boolean(useRunningSession());
   const { routines, topTasks, deferredTasks } = useMemo(
-    () => buildDayPlan(tasks, zone, today, isPaused),
-    [tasks, zone, today, isPaused],
+    () => buildDayPlan(omitCompletedTasks(tasks, completions), zone, today, isPaused),
+    [tasks, completions, zone, today, isPaused],
   );
   const addTask = () => navigation.navigate('TaskEditor');
 

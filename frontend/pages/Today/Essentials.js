@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
-import { Checkbox } from '../../components/inputs/Checkbox';
 import { ListRow } from '../../components/ListRow';
+import { useToggleTask } from '../../components/planning/useToggleTask';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TaskCheckbox } from '../../components/tasks/TaskCheckbox';
 import { useTaskSubtitle } from '../../components/tasks/useTaskSubtitle';
 import { useToday } from '../../context/ClockContext';
-import { useItem, useItems } from '../../context/RecordsContext';
+import { useItems } from '../../context/RecordsContext';
 import { listEssentials } from '../../domain/dayPlan';
-import { getCompletionId } from '../../domain/tasks';
-import { useCompleteTask } from '../../hooks/useCompleteTask';
-import { useReopenTask } from '../../hooks/useReopenTask';
 
 function EssentialRow({ task }) {
-  const completeTask = useCompleteTask();
-  const reopenTask = useReopenTask();
-  const completion = useItem('taskCompletion', getCompletionId(task.id, useToday()));
-  const toggleTask = () => (completion ? reopenTask(completion) : completeTask(task));
+  const { isDone, toggleTask } = useToggleTask(task);
   return (
     <ListRow
-      leading={<Checkbox label={task.title} isChecked={Boolean(completion)} onPress={toggleTask} />}
+      leading={<TaskCheckbox label={task.title} isChecked={isDone} onPress={toggleTask} />}
       title={task.title}
       subtitle={useTaskSubtitle(task)}
     />

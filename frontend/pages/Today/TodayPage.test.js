@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCheckIn, buildRecoveryAction, buildTask } from '../../test/builders';
 import { FakeApiError } from '../../test/fakeServer';
 import { pressControl, readStoredItems, relaunchApp, renderApp, resumeAt } from '../../test/renderApp';
@@ -104,4 +104,41 @@ test('a failed read shows an error instead of an empty account', async () => {
   await relaunchApp(services);
 
   expect(screen.getByText('Your plan did not open')).toBeOnTheScreen();
+});
+
+test('a double tap does not complete the task that moves under the finger', async () => {
+  await renderApp({ changes: [buildTask({ title: 'Buy stamps' }), buildTask({ title: 'Tax forms' })] });
+
+  for (const [name, timestamp] of [
+    ['Buy stamps', 0],
+    ['Tax forms', 200],
+  ]) {
+    fireEvent(screen.getByRole('checkbox', { name }), 'pressIn', {
+      nativeEvent: { pageX: 40, pageY: 400, timestamp },
+    });
+    await pressControl(name, 'checkbox');
+  }
+
+  expect(screen.getByText('1 done today')).toBeOnTheScreen();
+});
+
+test('undoing a completion keeps an edit made since', async () => {
+  const services = await renderApp({ changes: [buildTask({ title: 'Buy stamps' })] });
+  await pressControl('Buy stamps', 'checkbox');
+  const [{ id, ...data }] = await readStoredItems(services, 'task');
+  const updatedAt = new Date('2027-02-09T09:31').toISOString();
+  services.server.outgoingRecords.push({
+    type: 'task',
+    id,
+    updatedAt,
+    deleted: false,
+    data: { ...data, title: 'Buy six stamps' },
+  });
+  await resumeAt(services, updatedAt);
+
+  await pressControl('Undo');
+
+  expect(await readStoredItems(services, 'task')).toMatchObject([
+    { title: 'Buy six stamps', status: 'open' },
+  ]);
 });
