@@ -13,10 +13,6 @@ export const QUADRANTS = [
   { id: 'notUrgentHigh', fields: { urgent: false, load: 'high' } },
 ];
 
-export function getQuadrant(quadrantId) {
-  return QUADRANTS.find(({ id }) => id === quadrantId);
-}
-
 export function getTaskQuadrant(task) {
   return QUADRANTS.find(({ fields }) => fields.urgent === task.urgent && fields.load === task.load);
 }

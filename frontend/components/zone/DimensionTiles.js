@@ -75,11 +75,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
-    columnGap: 2,
+    columnGap: SPACING.tiny,
     rowGap: SPACING.gap,
     marginHorizontal: -SPACING.gap,
   },
-  item: { alignItems: 'center', gap: SPACING.tiny, maxWidth: 140 },
+  item: { alignItems: 'center', gap: SPACING.tiny, maxWidth: 160 },
   tile: {
     width: 56,
     height: 56,

@@ -7,6 +7,7 @@ import { useCurrentZone } from '../../hooks/useCurrentZone';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useRecoveryActions } from '../../hooks/useRecoveryActions';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useTodayItems } from '../../hooks/useTodayItems';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
@@ -39,6 +40,8 @@ function RecoveryActionRow({ action }) {
     ]);
   }
 
+  const deleteUse = () => write([deleteItem('recoveryActionUse', currentUse.id)]);
+  const pressProps = useSingleTap(currentUse ? deleteUse : recordUse);
   const labelKey = currentUse ? 'recovery.chosen' : 'recovery.doThis';
   return (
     <ListRow
@@ -51,7 +54,7 @@ function RecoveryActionRow({ action }) {
           icon={currentUse && 'check'}
           label={t(labelKey)}
           aria-label={t(`${labelKey}Label`, { text: action.text })}
-          onPress={currentUse ? () => write([deleteItem('recoveryActionUse', currentUse.id)]) : recordUse}
+          {...pressProps}
         />
       }
     />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -34,6 +35,7 @@ export function DimensionEditorPage({ route }) {
   const { write, writeWithUndo } = useRecordWriter();
   const questionnaire = useQuestionnaire();
   const storedPart = questionnaire.find(({ dimension }) => dimension.id === route.params?.dimensionId);
+  const [openedPart] = useState(storedPart);
   const nextOrder = getNextOrder(questionnaire.map(({ dimension }) => dimension));
   const { values, errors, isDirty, setFields, submit } = useForm(
     () => (storedPart ? toDimensionValues(storedPart) : createDimensionValues(createId, nextOrder)),
@@ -54,7 +56,8 @@ export function DimensionEditorPage({ route }) {
     });
 
   async function saveDimension() {
-    if (await write(buildDimensionChanges(values, storedPart))) leavePage();
+    // Comparing with openedPart leaves unedited records unwritten, even when sync has changed them since.
+    if (await write(buildDimensionChanges(values, storedPart && openedPart))) leavePage();
   }
 
   async function deleteDimension() {

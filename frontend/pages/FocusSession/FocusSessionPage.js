@@ -14,6 +14,7 @@ import { useCompleteTask } from '../../hooks/useCompleteTask';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useRunningSession } from '../../hooks/useRunningSession';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { BodyDoubleRequest } from './BodyDoubleRequest';
 import { CurrentStep } from './CurrentStep';
 import { OverspendNote } from './OverspendNote';
@@ -27,6 +28,7 @@ function RunningSession({ session, task, header, isLeaving, leaveAfter }) {
   const playTap = useHaptics();
   const { steps = [] } = task;
   const stepIndex = steps.findIndex(({ done }) => !done);
+  const hasOpenStep = stepIndex >= 0;
   const lastDoneIndex = steps.findLastIndex(({ done }) => done);
   const [hasMarkedStep, setHasMarkedStep] = useState(false);
   const hasCarriedOn = hasMarkedStep || Boolean(session.timerEndsAt);
@@ -39,22 +41,21 @@ function RunningSession({ session, task, header, isLeaving, leaveAfter }) {
 
   const writeEnd = () => write([endSession(session, clock.now())]);
   const finishTask = async () => (await completeTask(task)) && writeEnd();
+  const donePressProps = useSingleTap(() =>
+    hasOpenStep ? markStep(stepIndex, true) : leaveAfter(finishTask),
+  );
 
   return (
     <Page
       header={header}
       footer={
         <>
-          {stepIndex >= 0 ? (
-            <Button icon="check" label={t('focus.stepDone')} onPress={() => markStep(stepIndex, true)} />
-          ) : (
-            <Button
-              icon="check"
-              label={t('focus.taskDone')}
-              disabled={isLeaving}
-              onPress={() => leaveAfter(finishTask)}
-            />
-          )}
+          <Button
+            icon="check"
+            label={t(hasOpenStep ? 'focus.stepDone' : 'focus.taskDone')}
+            disabled={isLeaving}
+            {...donePressProps}
+          />
           <ButtonRow>
             {lastDoneIndex >= 0 && (
               <Button

@@ -15,6 +15,8 @@ import { useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACING } from '../../styles/tokens';
 
 const YOUTH_TAGS = ['youth'];
+// The name is one word, which a larger scale would break on a narrow phone.
+const MAX_NAME_FONT_SCALE = 1.4;
 
 export function WelcomePage({ navigation }) {
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ export function WelcomePage({ navigation }) {
       <LightStatusBar />
       <ZoneBackground zone="GO" capacity={80} style={[styles.hero, { paddingTop: insets.top + 72 }]}>
         <Icon name="sail-boat" size={76} color={heroColors.accent} />
-        <Text variant="display" color={heroColors.text}>
+        <Text variant="display" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE} color={heroColors.text}>
           {t('welcome.name')}
         </Text>
         <Text color={heroColors.text} style={styles.tagline}>
