@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ErrorBoundary } from '../components/errors/ErrorBoundary';
 import { renderScreenLayout } from '../components/errors/PageErrorBoundary';
-import { ToastHost, hideToast } from '../components/toast';
+import { ToastHost } from '../components/toast';
 import { useDeviceValue } from '../context/DeviceValuesContext';
 import { ReceivedInvitesProvider } from '../context/ReceivedInvitesContext';
 import { useLocalValue, useUser } from '../context/RecordsContext';
@@ -17,9 +17,6 @@ import { AppEffects } from './effects/AppEffects';
 import { COMMON_SCREENS, SCREENS_BY_STAGE, SIGN_IN_SCREENS } from './screens';
 
 const Stack = createStackNavigator();
-
-// A toast can name a task, and Support shows no task content.
-const LISTENERS = { Support: { focus: hideToast } };
 
 /** Returns the key of SCREENS_BY_STAGE that applies, or 'loading'. */
 function useStage() {
@@ -54,7 +51,7 @@ export function RootNavigator({ onReady }) {
         {/* A new navigationKey closes every page of the previous stage or account. */}
         <Stack.Group navigationKey={`${stage}:${session?.userId}`}>
           {Object.entries(screens).map(([name, getComponent]) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} listeners={LISTENERS[name]} />
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Group>
       </Stack.Navigator>
