@@ -1,5 +1,3 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that the app imports.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -38,6 +38,7 @@ function extractRecordRule(type) {
     serverFields: Object.keys(schema.properties).filter(
       (name) => resolveSchema(schema.properties[name]).readOnly,
     ),
+    requiredFields: schema.required ?? [],
     limits: extractLimits(schema),
   };
 }

@@ -8,7 +8,7 @@ export class ApiError extends Error {
     super(response?.data?.error?.message ?? message);
     this.status = response?.status;
     this.code = response ? (response.data?.error?.code ?? 'internal') : 'network';
-    this.retryAfterSeconds = Number(response?.headers['retry-after'] ?? 0);
+    this.retryAfterSeconds = Number(response?.headers['retry-after']) || 0;
   }
 }
 

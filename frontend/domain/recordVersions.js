@@ -20,6 +20,12 @@ export function applyChange(previousRecord, { type, id, data, deleted = false },
   };
 }
 
+/** Tells whether change edits some fields of a record that has been deleted since the member saw it. */
+export function isEditOfDeletedRecord(previousRecord, { type, data, deleted }) {
+  if (deleted || !previousRecord?.deleted) return false;
+  return apiRules.records[type].requiredFields.some((name) => !(name in data));
+}
+
 export function toWireRecord({ type, id, updatedAt, deleted, data }) {
   return { type, id, updatedAt, deleted, data };
 }

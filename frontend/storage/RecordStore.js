@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { applyChange } from '../domain/recordVersions';
+import { applyChange, isEditOfDeletedRecord } from '../domain/recordVersions';
 import { RECENT_DAY_COUNT, isArchiveBucketInRange } from './bucketLayout';
 import { BucketStorage } from './BucketStorage';
 import { Observable } from './observable';
@@ -63,7 +63,9 @@ export class RecordStore extends Observable {
   /** Stores the member's changes, built with saveItem and deleteItem, in their order. */
   write(changes) {
     return this.updateRecords((cache) =>
-      changes.map((change) => applyChange(cache.getRecord(change), change, this.getCorrectedTimeMs())),
+      changes
+        .filter((change) => !isEditOfDeletedRecord(cache.getRecord(change), change))
+        .map((change) => applyChange(cache.getRecord(change), change, this.getCorrectedTimeMs())),
     );
   }
 
@@ -96,11 +98,14 @@ export class RecordStore extends Observable {
   /** Removes the account from this phone. With keepPending, unsynced records stay for its next sign-in. */
   erase({ keepPending }) {
     return this.#enqueue(async () => {
-      this.#isErased = true;
-      // The cursor goes first: an interrupted erase must not leave a cursor that is ahead of the records.
+      // An interrupted erase must not leave a cursor that is ahead of the records, and must leave the user
+      // record while anything else remains, because launch then opens the account and can erase it again.
+      const isKept = (record) => keepPending && record.pendingSync;
       await this.syncState.clear();
-      await this.#buckets.removeRecords((record) => keepPending && record.pendingSync);
       await this.localValues.clear();
+      await this.#buckets.removeRecords((record) => isKept(record) || record.type === 'user');
+      await this.#buckets.removeRecords(isKept);
+      this.#isErased = true;
       if (keepPending && this.listPendingRecords().length > 0) {
         await this.syncState.set({ formatVersion: FORMAT_VERSION });
       }

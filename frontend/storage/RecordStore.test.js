@@ -137,3 +137,22 @@ test('erase with keepPending keeps only unsynced records', async () => {
 
   expect((await openStore()).listItems('task')).toMatchObject([{ id: 'unsynced' }]);
 });
+
+test('a partial edit of a deleted record leaves it deleted', async () => {
+  const store = await openStore();
+  await store.write([deleteItem('task', 'task')]);
+
+  await store.write([saveItem('task', { id: 'task', urgent: true })]);
+
+  expect(store.listItems('task')).toEqual([]);
+});
+
+test('the store accepts writes after a failed erase', async () => {
+  const store = await openStore();
+  jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('remove failed'));
+  await expect(store.erase({ keepPending: true })).rejects.toThrow('remove failed');
+
+  await store.write([buildTask()]);
+
+  expect((await openStore()).listItems('task')).toHaveLength(1);
+});

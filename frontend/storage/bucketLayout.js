@@ -1,4 +1,4 @@
-// Decides which storage value ("bucket") holds a record. docs/storage.md describes the format.
+// Decides which storage value ("bucket") holds a record. docs/sync.md describes the format.
 
 /** History of this many days is read at launch. It covers the 30 days that boom-bust needs. */
 export const RECENT_DAY_COUNT = 35;

@@ -7,6 +7,10 @@ const WRITE_DEBOUNCE_MS = 500;
 const BASE_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
+// A renewed token replaces the engine while the old one can have a request in flight. They share a queue,
+// because a response that is applied out of order would bring back an older version of a record.
+const queuesByStore = new WeakMap();
+
 /** Returns an exponential backoff with jitter. randomFraction is in [0, 1). */
 export function computeRetryDelayMs(failureCount, randomFraction) {
   const delayMs = Math.min(MAX_RETRY_DELAY_MS, BASE_RETRY_DELAY_MS * 2 ** (failureCount - 1));
@@ -16,7 +20,7 @@ export function computeRetryDelayMs(failureCount, randomFraction) {
 /** Exchanges a RecordStore's records with the server, one request at a time. */
 export class SyncEngine extends Observable {
   #dependencies;
-  #enqueue = createSerialQueue();
+  #enqueue;
   #state = { errorCode: null, lastSyncedAt: null };
   #failureCount = 0;
   #timer = null;
@@ -25,6 +29,9 @@ export class SyncEngine extends Observable {
   /** @param dependencies `{ store, client, clock }` */
   constructor(dependencies) {
     super();
+    const { store } = dependencies;
+    if (!queuesByStore.has(store)) queuesByStore.set(store, createSerialQueue());
+    this.#enqueue = queuesByStore.get(store);
     this.#dependencies = dependencies;
   }
 
@@ -35,8 +42,8 @@ export class SyncEngine extends Observable {
   start() {
     const { store } = this.#dependencies;
     this.#unsubscribeFromStore = store.subscribe(() => {
-      if (this.#failureCount === 0 && listSendableRecords(store).length > 0)
-        this.#schedule(WRITE_DEBOUNCE_MS);
+      const isRateLimited = this.#state.errorCode === 'rate_limited';
+      if (!isRateLimited && listSendableRecords(store).length > 0) this.#schedule(WRITE_DEBOUNCE_MS);
     });
     this.sync();
   }

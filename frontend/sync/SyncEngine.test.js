@@ -5,7 +5,7 @@ import { buildQuestionnaire } from '../domain/dimensions';
 import { completeTask } from '../domain/tasks';
 import { buildTask } from '../test/builders';
 import { createDevice, createTestAccount, startTestServer } from '../test/syncDevice';
-import { computeRetryDelayMs } from './SyncEngine';
+import { SyncEngine, computeRetryDelayMs } from './SyncEngine';
 
 const DAY_MS = 86_400_000;
 const TASK = buildTask({ id: 'task', title: 'Original' });
@@ -177,4 +177,22 @@ test('the retry delay doubles up to five minutes', () => {
   expect([1, 2, 3, 20].map((failureCount) => computeRetryDelayMs(failureCount, 1))).toEqual([
     1_000, 2_000, 4_000, 300_000,
   ]);
+});
+
+test('two engines on one store never have requests in flight together', async () => {
+  const events = [];
+  const client = {
+    post(path, body) {
+      events.push('request');
+      return account.client.post(path, body).finally(() => events.push('response'));
+    },
+  };
+  const { store, engine } = await createDevice({ ...account, client });
+
+  await Promise.all([
+    engine.sync(),
+    new SyncEngine({ store, client, clock: { now: () => new Date() } }).sync(),
+  ]);
+
+  expect(events).toEqual(['request', 'response', 'request', 'response']);
 });

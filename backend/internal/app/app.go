@@ -21,8 +21,8 @@ type Options struct {
 	DatabasePath string
 	// RevocationLog is where deletions and withdrawn consent are recorded for a later restore.
 	RevocationLog services.RevocationLog
-	// MaxRecordCount defaults to services.DefaultMaxRecordCount.
-	MaxRecordCount int64
+	// AccountLimits default to services.DefaultAccountLimits.
+	AccountLimits  services.AccountLimits
 	Secret         []byte
 	PublicURL      string
 	TermsURL       *string

@@ -25,7 +25,7 @@ func (a *App) wireServices(ctx context.Context, options Options) error {
 	invites := &services.Invites{Database: db, Sockets: a.hub, Links: links, Revocations: options.RevocationLog, Now: now, StartDelivery: a.deliveryWorker.signal}
 	notifier := &services.Notifier{Database: db, Links: links, Mailer: options.Mailer, SMSSender: options.SMSSender, PushSenders: options.PushSenders}
 	delivery := &services.InviteDelivery{Invites: invites, Notifier: notifier, Logger: logger}
-	writer := &services.RecordWriter{Invites: invites, MaxRecordCount: cmp.Or(options.MaxRecordCount, services.DefaultMaxRecordCount)}
+	writer := &services.RecordWriter{Invites: invites, Limits: cmp.Or(options.AccountLimits, services.DefaultAccountLimits)}
 	subscriptions := &services.Subscriptions{Database: db, Stores: options.Stores, Logger: logger, Now: now}
 	files := &services.StoredFiles{Database: db, Store: options.ObjectStore, Now: now}
 	deletion := &services.AccountDeletion{Database: db, SignIn: signIn, Invites: invites, Files: files, Sockets: a.hub, Logger: logger, Now: now}

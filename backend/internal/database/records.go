@@ -70,6 +70,18 @@ func (q *Queries) SaveRecords(userID string, records []*models.Record) error {
 	return q.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(records, recordInsertBatchSize).Error
 }
 
+// GetUsage returns the account's highest sequence and the size last stored with SetDataBytes.
+func (q *Queries) GetUsage(userID string) (lastSequence, dataBytes int64, err error) {
+	err = q.db.Raw(`SELECT (SELECT coalesce(max(sequence), 0) FROM records WHERE user_id = accounts.id), data_bytes
+		FROM accounts WHERE id = ?`, userID).Row().Scan(&lastSequence, &dataBytes)
+	return lastSequence, dataBytes, err
+}
+
+// SetDataBytes stores the total size of the account's record data.
+func (q *Queries) SetDataBytes(userID string, dataBytes int64) error {
+	return q.db.Exec("UPDATE accounts SET data_bytes = ? WHERE id = ?", dataBytes, userID).Error
+}
+
 // CountRecords returns the number of the account's records and tombstones.
 func (q *Queries) CountRecords(userID string) (int64, error) {
 	var recordCount int64

@@ -1,7 +1,6 @@
 package routes
 
 import (
-	"encoding/json"
 	"errors"
 	"io"
 	"net/http"
@@ -24,7 +23,7 @@ func readJSON(c *gin.Context, schemaName string, maxBytes int64) (content []byte
 	if err != nil {
 		return nil, nil, err
 	}
-	if err := json.Unmarshal(content, &value); err != nil {
+	if err := schema.DecodeJSON(content, &value); err != nil {
 		return nil, nil, models.NewError(models.KindInvalid, "invalid_request", "body is not valid JSON: %v", err)
 	}
 	return content, value, validateBody(schemaName, value)
@@ -34,10 +33,13 @@ func readJSON(c *gin.Context, schemaName string, maxBytes int64) (content []byte
 func readBody[Body any](c *gin.Context, schemaName string, maxBytes int64) (Body, error) {
 	var body Body
 	content, _, err := readJSON(c, schemaName, maxBytes)
-	if err == nil {
-		err = json.Unmarshal(content, &body)
+	if err != nil {
+		return body, err
 	}
-	return body, err
+	if err := schema.DecodeJSON(content, &body); err != nil {
+		return body, models.NewError(models.KindInvalid, "invalid_request", "%v", err)
+	}
+	return body, nil
 }
 
 // readForm returns the fields of a URL-encoded body, validated against the OpenAPI schema schemaName.

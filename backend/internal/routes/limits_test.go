@@ -13,6 +13,7 @@ import (
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/app"
 	"evenkeel/backend/internal/routes"
+	"evenkeel/backend/internal/services"
 	"evenkeel/backend/internal/testserver"
 )
 
@@ -49,7 +50,9 @@ func TestUnknownFieldsAreKept(t *testing.T) {
 }
 
 func TestFullAccountRejectsOnlyNewRecords(t *testing.T) {
-	member := testserver.New(t, func(options *app.Options) { options.MaxRecordCount = 2 }).SignIn(memberEmail)
+	member := testserver.New(t, func(options *app.Options) {
+		options.AccountLimits = services.AccountLimits{RecordCount: 2, DataBytes: 1 << 20}
+	}).SignIn(memberEmail)
 	member.Sync(nil, testserver.BuildTask("existing", "Task", baseTime))
 	rejections := member.Sync(nil, testserver.BuildTask("new", "Task", baseTime), testserver.BuildTask("existing", "Edited", time.Now())).Rejected
 	require.Len(t, rejections, 1)
@@ -70,4 +73,32 @@ func TestRequestRateIsLimitedPerMember(t *testing.T) {
 	}).SignIn(memberEmail)
 	member.Sync(nil)
 	member.Send(http.MethodGet, "/records/task", nil).RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestDeletingARecordFreesItsBytes(t *testing.T) {
+	member := testserver.New(t, func(options *app.Options) {
+		options.AccountLimits = services.AccountLimits{RecordCount: 100, DataBytes: 1500}
+	}).SignIn(memberEmail)
+	buildLargeTask := func(id string) api.UnvalidatedRecord {
+		return buildTaskWithField(id, "notes", strings.Repeat("a", 1000))
+	}
+	require.Len(t, member.Sync(nil, buildLargeTask("first"), buildLargeTask("second")).Rejected, 1)
+	member.Save(api.RecordTypeTask, "first", nil)
+	assert.Empty(t, member.Sync(nil, buildLargeTask("second")).Rejected)
+}
+
+func TestWinnersOverThePageSizeArriveByPaging(t *testing.T) {
+	member := testserver.New(t).SignIn(memberEmail)
+	var largeTasks []api.UnvalidatedRecord
+	for index := range 10 {
+		largeTasks = append(largeTasks, buildTaskWithField(fmt.Sprint(index), "unknown", strings.Repeat("a", 500<<10)))
+	}
+	cursor := member.Sync(new(member.Sync(nil, largeTasks...).Cursor)).Cursor
+	assert.Len(t, member.Sync(&cursor, buildTasks("", 10)...).Records, 10)
+}
+
+func TestFieldInAnotherLetterCaseDoesNotReplaceTheValidatedOne(t *testing.T) {
+	server := testserver.New(t)
+	server.Send(http.MethodPost, "/auth/request-code", "", `{"email": "sam@example.test", "EMAIL": "not an address"}`)
+	assert.Equal(t, memberEmail, server.Outbox.ListMessages()[0].To)
 }

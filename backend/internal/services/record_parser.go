@@ -1,7 +1,6 @@
 package services
 
 import (
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -52,6 +51,9 @@ func parseRecord(userID string, input api.UnvalidatedRecord, now time.Time, sour
 		UpdatedAtMs: updatedAt.UnixMilli(),
 		Deleted:     input["deleted"] == true,
 	}
+	if record.UpdatedAtMs < 0 {
+		return nil, models.NewError(models.KindInvalid, "clock_skew", "updatedAt is before 1970")
+	}
 	if updatedAt.Sub(now) > maxClockSkew {
 		return nil, models.NewError(models.KindInvalid, "clock_skew", "updatedAt exceeds serverTime by more than %s", maxClockSkew)
 	}
@@ -84,7 +86,7 @@ func encodeClientData(rule schema.RecordRule, data map[string]any) ([]byte, *mod
 	if err := schema.Validate(rule.SchemaName, "data", data); err != nil {
 		return nil, newInvalidRecordError(err.Error())
 	}
-	encodedData, err := json.Marshal(data)
+	encodedData, err := schema.EncodeJSON(data)
 	if err != nil {
 		return nil, newInvalidRecordError("data: " + err.Error())
 	}

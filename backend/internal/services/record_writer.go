@@ -10,14 +10,10 @@ import (
 	"evenkeel/backend/internal/schema"
 )
 
-// DefaultMaxRecordCount is about 15 times what five years of daily use produce.
-const DefaultMaxRecordCount = 500_000
-
 // RecordWriter is the write path that sync, PUT and restore share.
 type RecordWriter struct {
 	Invites *Invites
-	// MaxRecordCount limits an account's records and tombstones. Existing ones can always be changed.
-	MaxRecordCount int64
+	Limits  AccountLimits
 }
 
 // writeResult says what became of each record of a batch.
@@ -43,7 +39,7 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 	if err != nil {
 		return result, err
 	}
-	freeCount, err := w.countFreeSlots(queries, userID, len(incomingRecords))
+	usage, err := loadAccountUsage(queries, userID, w.Limits, len(incomingRecords))
 	if err != nil {
 		return result, err
 	}
@@ -54,9 +50,9 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 			result.storedWinners = append(result.storedWinners, stored)
 			continue
 		}
+		err := usage.checkWrite(stored, incoming)
 		switch {
-		case stored == nil && freeCount <= 0:
-			err = models.NewError(models.KindInvalid, "record_limit", "an account is limited to %d records", w.MaxRecordCount)
+		case err != nil:
 			if source == sourceRestore {
 				return result, err
 			}
@@ -72,9 +68,7 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 		if err != nil {
 			return result, err
 		}
-		if stored == nil {
-			freeCount--
-		}
+		usage.addWrite(stored, incoming)
 		storedRecords[incoming.Key()] = incoming
 		acceptedRecords = append(acceptedRecords, incoming)
 	}
@@ -82,18 +76,10 @@ func (w *RecordWriter) applyWrites(queries *database.Queries, userID string, inc
 	if err := queries.SaveRecords(userID, acceptedRecords); err != nil {
 		return result, err
 	}
-	return result, deleteOrphanedReplies(queries, userID, acceptedRecords)
-}
-
-// countFreeSlots returns how many records the account can add. The result is exact when it is below neededCount.
-func (w *RecordWriter) countFreeSlots(queries *database.Queries, userID string, neededCount int) (int64, error) {
-	// The last sequence is an upper bound of the record count, and unlike the count it needs no scan.
-	lastSequence, err := queries.GetLastSequence(userID)
-	if err != nil || w.MaxRecordCount-lastSequence >= int64(neededCount) {
-		return w.MaxRecordCount - lastSequence, err
+	if err := queries.SetDataBytes(userID, usage.dataBytes); err != nil {
+		return result, err
 	}
-	recordCount, err := queries.CountRecords(userID)
-	return w.MaxRecordCount - recordCount, err
+	return result, deleteOrphanedReplies(queries, userID, acceptedRecords)
 }
 
 func getRecordKeys(records []*models.Record) []models.RecordKey {

@@ -29,6 +29,7 @@ func (r *Records) Sync(ctx context.Context, userID string, request api.SyncReque
 	if err != nil {
 		return nil, err
 	}
+	storedWinners, afterSequence = limitWinners(storedWinners, afterSequence)
 	// Winners and changes together stay within pageLimit.RecordCount.
 	limit := pageLimit
 	limit.RecordCount -= len(storedWinners)
@@ -112,6 +113,21 @@ func (r *Records) buildPage(storedPage database.Page, afterSequence int64) *api.
 	}
 	page.Cursor = formatCursor(r.Epoch, afterSequence)
 	return page
+}
+
+// limitWinners returns the winners that fit pageLimit.ByteCount. It moves afterSequence back to before
+// the others, so that paging delivers them.
+func limitWinners(winners []*models.Record, afterSequence int64) ([]*models.Record, int64) {
+	var fittingWinners []*models.Record
+	byteCount := 0
+	for _, winner := range winners {
+		if byteCount += len(winner.Data); byteCount <= pageLimit.ByteCount {
+			fittingWinners = append(fittingWinners, winner)
+		} else {
+			afterSequence = min(afterSequence, max(winner.Sequence-1, 0))
+		}
+	}
+	return fittingWinners, afterSequence
 }
 
 func appendMissingRecords(records []api.Record, candidates []*models.Record) []api.Record {
