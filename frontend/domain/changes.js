@@ -9,6 +9,11 @@ export function deleteItem(type, id) {
   return { type, id, deleted: true };
 }
 
+/** Returns change stamped as early as possible, so that it loses to every version that this phone has not seen. */
+export function backdateChange(change) {
+  return { ...change, isBackdated: true };
+}
+
 /** Returns an id for a history record. The date prefix lets storage load history by month. */
 export function createDatedId(localDate, uniqueId) {
   return `${localDate}:${uniqueId}`;

@@ -8,11 +8,11 @@ function createTimestamp(nowMs, previousUpdatedAt) {
 }
 
 /** Returns the pending version that results from the member's change to previousRecord, which may be undefined. */
-export function applyChange(previousRecord, { type, id, data, deleted = false }, nowMs) {
+export function applyChange(previousRecord, { type, id, data, deleted = false, isBackdated }, nowMs) {
   return {
     type,
     id,
-    updatedAt: createTimestamp(nowMs, previousRecord?.updatedAt),
+    updatedAt: createTimestamp(isBackdated ? 0 : nowMs, previousRecord?.updatedAt),
     deleted,
     data: deleted ? undefined : { ...previousRecord?.data, ...data },
     pendingSync: true,

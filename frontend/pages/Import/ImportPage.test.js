@@ -32,6 +32,15 @@ test('the preview says what was not understood, and adds nothing until asked', a
   expect(await readStoredItems(services, 'task')).toHaveLength(4);
 });
 
+test('Undo removes the imported tasks', async () => {
+  const services = await chooseCsv(readTodoistSample(12));
+  await pressControl('Add 4 tasks');
+
+  await pressControl('Undo');
+
+  expect(await readStoredItems(services, 'task')).toEqual([]);
+});
+
 test('a task that was imported, renamed and completed long ago is not added again', async () => {
   const text = buildTodoistCsv('task,Pack');
   const options = { now: TEST_NOW, today: TEST_TODAY };

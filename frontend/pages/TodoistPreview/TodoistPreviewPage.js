@@ -11,17 +11,16 @@ import { Page } from '../../components/layout/Page';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
+import { PagedListCard } from '../../components/PagedListCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useToday } from '../../context/ClockContext';
 import { useHistory } from '../../context/RecordsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { deleteItem, saveItem } from '../../domain/changes';
 import { planTodoistImport } from '../../domain/todoist/plan';
-import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { EntryRow } from './EntryRow';
-import { PreviewList } from './PreviewList';
+import { useAddTasks } from './useAddTasks';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
@@ -30,7 +29,7 @@ function EntrySection({ title, entries }) {
   return (
     <>
       <SectionHeader title={title} />
-      <PreviewList items={entries} renderRow={(entry) => <EntryRow key={entry.task.id} {...entry} />} />
+      <PagedListCard items={entries} renderItem={(entry) => <EntryRow key={entry.task.id} {...entry} />} />
     </>
   );
 }
@@ -67,9 +66,9 @@ function Preview({ fileName, newEntries, knownEntries, skippedRows, dateOrder, o
       />
       {knownEntries.length > 0 && (
         <Collapsible icon="check-circle" title={t('todoist.known', { count: knownEntries.length })}>
-          <PreviewList
+          <PagedListCard
             items={knownEntries}
-            renderRow={({ task }) => <ListRow key={task.id} title={task.title} />}
+            renderItem={({ task }) => <ListRow key={task.id} title={task.title} />}
           />
         </Collapsible>
       )}
@@ -79,9 +78,9 @@ function Preview({ fileName, newEntries, knownEntries, skippedRows, dateOrder, o
           tone="Caution"
           title={t('todoist.skipped', { count: skippedRows.length })}
         >
-          <PreviewList
+          <PagedListCard
             items={skippedRows}
-            renderRow={({ rowNumber, type, content }) => (
+            renderItem={({ rowNumber, type, content }) => (
               <ListRow key={rowNumber} title={t('todoist.row', { rowNumber })} subtitle={content || type} />
             )}
           />
@@ -97,7 +96,7 @@ export function TodoistPreviewPage({ navigation, route }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { clock } = useServices();
-  const { writeWithUndo } = useRecordWriter();
+  const addTasks = useAddTasks();
   const today = useToday();
   const { fileName, rows } = route.params;
   const { items: storedTasks, status } = useHistory('task');
@@ -113,20 +112,15 @@ export function TodoistPreviewPage({ navigation, route }) {
   const newEntries = entries.filter(({ task }) => !storedIds.has(task.id));
   const count = newEntries.length;
 
-  async function addTasks() {
+  async function addNewTasks() {
     setTasksBeforeAdding(storedTasks);
-    const isWritten = await writeWithUndo({
-      changes: newEntries.map(({ task }) => saveItem('task', task)),
-      undoChanges: newEntries.map(({ task }) => deleteItem('task', task.id)),
-      message: t('todoist.added', { count }),
-    });
-    if (isWritten) navigation.goBack();
+    if (await addTasks(newEntries.map(({ task }) => task))) navigation.goBack();
     else setTasksBeforeAdding(null);
   }
 
   const footer =
     count > 0 ? (
-      <Button label={t('todoist.add', { count })} isBusy={Boolean(tasksBeforeAdding)} onPress={addTasks} />
+      <Button label={t('todoist.add', { count })} isBusy={Boolean(tasksBeforeAdding)} onPress={addNewTasks} />
     ) : (
       <Button label={t('common.done')} onPress={() => navigation.goBack()} />
     );
