@@ -9,6 +9,12 @@ const BUST_DAY_OFFSETS = [1, 2];
 const MIN_BUST_COUNT = 2;
 const MIN_CHECK_IN_DAY_COUNT = 14;
 
+/** Returns the number of further dates with a check-in that a warning needs. */
+export function countMissingDays(checkIns) {
+  const dates = new Set(checkIns.map(({ localDate }) => localDate));
+  return Math.max(0, MIN_CHECK_IN_DAY_COUNT - dates.size);
+}
+
 /**
  * Returns:
  * - boomCount: the boom days among the 30 dates before today, and bustCount: those followed by a Stop
@@ -34,8 +40,7 @@ export function evaluateBoomBust({ checkIns, completions, today }) {
 
   const boomDates = [...checkInsByDate.keys()].filter((date) => date < today && isBoomDay(date));
   const bustCount = boomDates.filter(isFollowedByBust).length;
-  const checkInDayCount = new Set(checkIns.map(({ localDate }) => localDate)).size;
-  const missingDayCount = Math.max(0, MIN_CHECK_IN_DAY_COUNT - checkInDayCount);
+  const missingDayCount = countMissingDays(checkIns);
   const matchesPattern = bustCount >= MIN_BUST_COUNT && isBoomDay(today);
 
   return {

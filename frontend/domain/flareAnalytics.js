@@ -73,12 +73,14 @@ export function compareLeadUp({ flares, checkIns, dimensions, today }) {
 
   const getCheckIns = (date) => checkInsByDate.get(date);
   const flareGroups = datesByFlare.map((dates) => dates.flatMap(getCheckIns));
+  const leadUpDayGroups = [...leadUpDates].map(getCheckIns);
+  const otherDayGroups = otherDates.map(getCheckIns);
   const comparisons = dimensions
     .map((dimension) => ({
       dimension,
       flares: countStrained(flareGroups, dimension.id),
-      leadUpDays: countStrained([...leadUpDates].map(getCheckIns), dimension.id),
-      otherDays: countStrained(otherDates.map(getCheckIns), dimension.id),
+      leadUpDays: countStrained(leadUpDayGroups, dimension.id),
+      otherDays: countStrained(otherDayGroups, dimension.id),
     }))
     .filter(
       (comparison) =>

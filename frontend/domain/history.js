@@ -1,4 +1,6 @@
-import { countDaysBetween, shiftDate } from './dates';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { shiftDate, toDateString } from './dates';
 import { sortByField } from './sorting';
 import { ZONES, getEffectiveZone } from './zone';
 
@@ -41,8 +43,8 @@ export function getDayZone(checkIns) {
 /** Returns `[{ date, checkIns, zone }]` for every date from startDate to endDate inclusive. */
 export function buildDays(checkIns, startDate, endDate) {
   const checkInsByDate = groupByLocalDate(filterByPeriod(checkIns, startDate, endDate));
-  return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) => {
-    const date = shiftDate(startDate, index);
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) => {
+    const date = toDateString(day);
     const dayCheckIns = checkInsByDate.get(date) ?? [];
     return { date, checkIns: dayCheckIns, zone: getDayZone(dayCheckIns) };
   });

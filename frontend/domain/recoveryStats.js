@@ -15,7 +15,10 @@ function isFollowedByBetterZone(use, dayCheckIns = []) {
  * with a zone before and after them on their date, and betterCount those whose next zone was better.
  */
 export function buildRecoveryStats(actions, uses, checkIns) {
-  const checkInsByDate = groupByLocalDate(checkIns.filter(getEffectiveZone));
+  const useDates = new Set(uses.map(({ localDate }) => localDate));
+  const checkInsByDate = groupByLocalDate(
+    checkIns.filter((checkIn) => useDates.has(checkIn.localDate) && getEffectiveZone(checkIn)),
+  );
   return sortByField(actions, 'order')
     .map((action) => {
       const outcomes = uses

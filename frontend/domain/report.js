@@ -48,7 +48,10 @@ export function buildReport(records, period, today) {
     selectInPeriod(records.recoveryUses),
     checkIns,
   );
-  const episodes = records.episodes.map((episode) => ({ localDate: getLocalDate(episode.at), ...episode }));
+  const episodes = records.episodes.map((episode) => ({
+    ...episode,
+    localDate: episode.localDate ?? getLocalDate(episode.at),
+  }));
   const sections = {
     zones: days.filter(({ zone }) => zone),
     flares,

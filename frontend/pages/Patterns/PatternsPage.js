@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/layout/Page';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { BoomBustCard } from '../../components/patterns/BoomBustCard';
+import { BoomBustWarning } from '../../components/patterns/BoomBustWarning';
 import { SensoryButton } from '../../components/sensory/SensoryButton';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useToday } from '../../context/ClockContext';
@@ -18,9 +18,7 @@ import { TriggersCard } from './analytics/TriggersCard';
 import { LogFlareButton } from './flares/LogFlareButton';
 import { OngoingFlares } from './flares/OngoingFlares';
 import { describePeriod } from './history/describeDays';
-import { TrendsCard } from './history/TrendsCard';
-import { useDays } from './history/useDays';
-import { ZonesCard } from './history/ZonesCard';
+import { HistoryCards } from './history/HistoryCards';
 import { PatternLinks } from './PatternLinks';
 
 const TOP_TRIGGER_COUNT = 3;
@@ -33,7 +31,6 @@ export function PatternsPage() {
   const flares = useItems('flare');
   const [view, setView] = useState({ rangeName: 'fourWeeks', periodOffset: 0 });
   const period = useMemo(() => getPeriod(view.rangeName, today, view.periodOffset), [view, today]);
-  const { days, status } = useDays(period);
   const subtitle =
     view.periodOffset === 0
       ? t(`history.currentPeriods.${view.rangeName}`)
@@ -41,18 +38,18 @@ export function PatternsPage() {
 
   return (
     <Page isTab header={<TabHeader title={t('patterns.title')} subtitle={subtitle} />}>
-      {zone !== 'Stop' && <BoomBustCard />}
+      {zone !== 'Stop' && <BoomBustWarning />}
       <SyncNotice />
       <OngoingFlares />
-      <ZonesCard view={view} onChangeView={setView} period={period} days={days} status={status} />
-      <View style={styles.buttons}>
-        <LogFlareButton variant="tonal" style={styles.button} />
-        <SensoryButton style={styles.button} />
-      </View>
-      {canRead && countMissingFlares(flares.length) === 0 && (
-        <TriggersCard flares={flares} initialCount={TOP_TRIGGER_COUNT} />
-      )}
-      {status === 'loaded' && <TrendsCard days={days} rangeName={view.rangeName} />}
+      <HistoryCards view={view} onChangeView={setView} period={period}>
+        <View style={styles.buttons}>
+          <LogFlareButton variant="tonal" style={styles.button} />
+          <SensoryButton style={styles.button} />
+        </View>
+        {canRead && countMissingFlares(flares.length) === 0 && (
+          <TriggersCard flares={flares} initialCount={TOP_TRIGGER_COUNT} />
+        )}
+      </HistoryCards>
       <PatternLinks flareCount={flares.length} />
       {canRead && <BoomBustSummary />}
     </Page>

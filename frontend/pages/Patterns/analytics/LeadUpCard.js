@@ -5,14 +5,16 @@ import { Card, Divider } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../context/ClockContext';
-import { useHistory } from '../../../context/RecordsContext';
 import { MIN_FLARE_COUNT, MIN_OTHER_DAY_COUNT, compareLeadUp } from '../../../domain/flareAnalytics';
+import { getFlareDates } from '../../../domain/flares';
 import { useQuestionnaire } from '../../../hooks/useQuestionnaire';
 import { getDimensionIcon } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
 import { CardTitle } from '../CardTitle';
 import { HistoryStatus } from '../HistoryStatus';
+import { EarlierYearsPrompt } from './EarlierYearsPrompt';
 import { ShareBar } from './ShareBar';
+import { useComparedCheckIns } from './useComparedCheckIns';
 
 function DayShareBar({ counts: { strainedCount, totalCount }, ...barProps }) {
   const { t } = useTranslation();
@@ -72,16 +74,21 @@ function Comparisons({ flares, checkIns }) {
   );
 }
 
-/** Each dimension in the days before flares, beside other days. It loads every check-in. */
+/** Each dimension in the days before flares, beside other days. */
 export function LeadUpCard({ flares }) {
   const { t } = useTranslation();
-  const { items: checkIns, status } = useHistory('checkIn');
+  const today = useToday();
+  const { checkIns, status, startDate, includeEarlier } = useComparedCheckIns();
+  const hasEarlierFlare = flares.some((flare) => getFlareDates(flare, today).startDate <= startDate);
   return (
-    <Card>
-      <CardTitle>{t('flareAnalytics.leadUpTitle')}</CardTitle>
-      <HistoryStatus status={status} />
-      {status === 'loaded' && <Comparisons flares={flares} checkIns={checkIns} />}
-    </Card>
+    <>
+      <Card>
+        <CardTitle>{t('flareAnalytics.leadUpTitle')}</CardTitle>
+        <HistoryStatus status={status} />
+        {status === 'loaded' && <Comparisons flares={flares} checkIns={checkIns} />}
+      </Card>
+      {hasEarlierFlare && <EarlierYearsPrompt onInclude={includeEarlier} />}
+    </>
   );
 }
 

@@ -15,10 +15,12 @@ import { ZONE_ICONS } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
 import { CardTitle } from '../CardTitle';
 import { HistoryStatus } from '../HistoryStatus';
+import { EarlierYearsPrompt } from './EarlierYearsPrompt';
 import { ShareBar } from './ShareBar';
+import { useComparedCheckIns } from './useComparedCheckIns';
 
 /** hasCounts is false until history has loaded. The action shows either way. */
-function ActionCard({ stats: { action, timesUsed, comparedCount, betterCount }, hasCounts }) {
+function ActionStatsCard({ stats: { action, timesUsed, comparedCount, betterCount }, hasCounts }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -46,18 +48,20 @@ function ActionCard({ stats: { action, timesUsed, comparedCount, betterCount }, 
 function ActionList({ actions }) {
   const { t } = useTranslation();
   const uses = useHistory('recoveryActionUse');
-  const checkIns = useHistory('checkIn');
-  const status = uses.status === 'loaded' ? checkIns.status : uses.status;
+  const { checkIns, status: checkInStatus, startDate, includeEarlier } = useComparedCheckIns();
+  const status = uses.status === 'loaded' ? checkInStatus : uses.status;
+  const hasEarlierUse = uses.items.some(({ localDate }) => localDate < startDate);
   const statsList = useMemo(
-    () => buildRecoveryStats(actions, uses.items, checkIns.items),
-    [actions, uses.items, checkIns.items],
+    () => buildRecoveryStats(actions, uses.items, checkIns),
+    [actions, uses.items, checkIns],
   );
   return (
     <>
       {status === 'loaded' ? <Note text={t('whatHelps.noCause')} /> : <HistoryStatus status={status} />}
       {statsList.map((stats) => (
-        <ActionCard key={stats.action.id} stats={stats} hasCounts={status === 'loaded'} />
+        <ActionStatsCard key={stats.action.id} stats={stats} hasCounts={status === 'loaded'} />
       ))}
+      {hasEarlierUse && <EarlierYearsPrompt onInclude={includeEarlier} />}
     </>
   );
 }

@@ -23,7 +23,8 @@ function renderFlareSummary({ days, sections: { flares } }, today) {
   return markup`
     <p>${summary} ${flares.length > SUMMARY_ROW_COUNT && translate('latestFlares', { count: SUMMARY_ROW_COUNT })}</p>
     ${triggers.length > 0 && markup`<p>${translate('triggers', { triggers: triggers.join(', ') })}</p>`}
-    ${renderFlareTable(flares.slice(0, SUMMARY_ROW_COUNT), { today })}`;
+    ${renderFlareTable(flares.slice(0, SUMMARY_ROW_COUNT), { today })}
+    <p class="caption">${translate('severityScale', { lowest: i18n.t('flares.severities.1'), highest: i18n.t('flares.severities.5') })}</p>`;
 }
 
 const SUMMARY_RENDERERS = {

@@ -1,6 +1,6 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { describeAnswer } from '../../../components/zone/describeAnswer';
 import { getFlareDates } from '../../../domain/flares';
+import { getEpisodeMinutes } from '../../../domain/sensory';
 import { getEffectiveZone } from '../../../domain/zone';
 import { i18n } from '../../../locales/i18n';
 import { formatShortDate, renderMemberText, renderTable, translate } from './markup';
@@ -52,8 +52,8 @@ function renderStrainedAnswers(checkIns) {
 export const DETAIL_COLUMNS = {
   sensory: {
     date: formatLocalDate,
-    length: ({ at, endedAt }) =>
-      endedAt && translate('minuteCount', { count: Math.max(1, differenceInMinutes(endedAt, at)) }),
+    length: (episode) =>
+      episode.endedAt && translate('minuteCount', { count: Math.max(1, getEpisodeMinutes(episode)) }),
     notes: ({ notes }) => renderMemberText(notes),
   },
   wentWell: { date: formatLocalDate, notes: ({ wentWell }) => renderMemberText(wentWell) },
