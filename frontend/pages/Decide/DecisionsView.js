@@ -15,13 +15,11 @@ import { QUEST_NAMES, countAnswers, groupDecisions } from '../../domain/decision
 import { formatRelativeDate } from '../../locales/formatDates';
 import { QUEST_ICONS } from './questIcons';
 
-const OUTCOME_EXCERPT_LENGTH = 80;
+const EXCERPT_LENGTH = 80;
 
 function getExcerpt(text) {
   const characters = [...text];
-  return characters.length > OUTCOME_EXCERPT_LENGTH
-    ? `${characters.slice(0, OUTCOME_EXCERPT_LENGTH).join('')}…`
-    : text;
+  return characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('')}…` : text;
 }
 
 function Introduction() {
@@ -63,7 +61,7 @@ export function DecisionsView({ header }) {
         key={draft.id}
         icon="pencil-outline"
         tone="Caution"
-        title={draft.question}
+        title={getExcerpt(draft.question)}
         subtitle={subtitle}
         onPress={() => openDecision(draft.id)}
       />
@@ -74,7 +72,13 @@ export function DecisionsView({ header }) {
     const date = formatRelativeDate(getLocalDate(decidedAt, dayStartTime), today);
     const subtitle = t('decision.pastSubtitle', { outcome: getExcerpt(outcome), date });
     return (
-      <ListRow key={id} icon="check" title={question} subtitle={subtitle} onPress={() => openDecision(id)} />
+      <ListRow
+        key={id}
+        icon="check"
+        title={getExcerpt(question)}
+        subtitle={subtitle}
+        onPress={() => openDecision(id)}
+      />
     );
   }
 

@@ -20,7 +20,7 @@ const MIN_WHEEL_SIZE = 180;
 const RESERVED_HEIGHT = 396;
 // Labels on the wheel have a fixed size, so a small wheel or large text gets the numbered list.
 const MIN_LABELLED_WHEEL_SIZE = 240;
-const MAX_LABELLED_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 const LARGE_TEXT_MAX_LENGTH = 24;
 
 function getHeadingVariant(text) {
@@ -40,6 +40,26 @@ function OptionLegend({ options }) {
   );
 }
 
+function SpinResult({ result, isSpinning }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.result}>
+      {result ? (
+        <>
+          <Text variant="secondary">{t('spinner.result')}</Text>
+          <Text variant={getHeadingVariant(result)} align="center" style={styles.resultText}>
+            {result}
+          </Text>
+        </>
+      ) : (
+        <Text variant="secondary" align="center">
+          {t(isSpinning ? 'spinner.spinning' : 'spinner.fairness')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** One spinner: its wheel, its result and its actions. */
 export function SpinnerView({ header, spinner, onOpenList }) {
   const { t } = useTranslation();
@@ -51,8 +71,10 @@ export function SpinnerView({ header, spinner, onOpenList }) {
   const result = options[wheelState.resultIndex];
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const size = Math.max(MIN_WHEEL_SIZE, Math.min(MAX_WHEEL_SIZE, width - 2 * SPACING.page, availableHeight));
-  const hasRoomForLabels = size >= MIN_LABELLED_WHEEL_SIZE && fontScale <= MAX_LABELLED_FONT_SCALE;
+  const isTextLarge = fontScale > MAX_FONT_SCALE;
+  const hasRoomForLabels = size >= MIN_LABELLED_WHEEL_SIZE && !isTextLarge;
   const labelLayout = hasRoomForLabels ? getLabelLayout(options) : 'numbered';
+  const resultView = <SpinResult result={result} isSpinning={isSpinning} />;
 
   return (
     <Page
@@ -75,9 +97,16 @@ export function SpinnerView({ header, spinner, onOpenList }) {
         </>
       }
     >
-      <Text variant={getHeadingVariant(name)} align="center" style={styles.name}>
+      <Text
+        variant={getHeadingVariant(name)}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </Text>
+      {/* Large text pushes what is below the wheel off the screen. */}
+      {isTextLarge && resultView}
       <Wheel
         label={t('spinner.wheelLabel', { options: options.join(', ') })}
         options={options}
@@ -85,20 +114,7 @@ export function SpinnerView({ header, spinner, onOpenList }) {
         size={size}
         {...wheelState}
       />
-      <View style={styles.result}>
-        {result ? (
-          <>
-            <Text variant="secondary">{t('spinner.result')}</Text>
-            <Text variant={getHeadingVariant(result)} align="center" style={styles.resultText}>
-              {result}
-            </Text>
-          </>
-        ) : (
-          <Text variant="secondary" align="center">
-            {t(isSpinning ? 'spinner.spinning' : 'spinner.fairness')}
-          </Text>
-        )}
-      </View>
+      {!isTextLarge && resultView}
       {labelLayout === 'numbered' && <OptionLegend options={options} />}
       <SyncNotice />
     </Page>

@@ -48,6 +48,6 @@ export function EntryRow({ task, remarks }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: 2, minHeight: 58, paddingVertical: SPACING.gap },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  title: { flex: 1, minWidth: 0 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.small },
+  title: { flex: 1, minWidth: '60%' },
 });
