@@ -25,9 +25,11 @@ export function countMissingDays(checkIns) {
  */
 export function evaluateBoomBust({ checkIns, completions, today }) {
   const windowStart = shiftDate(today, -BOOM_WINDOW_DAY_COUNT);
-  const groupWindow = (items) => groupByLocalDate(filterByPeriod(items, windowStart, today));
-  const checkInsByDate = groupWindow(checkIns.filter(getEffectiveZone));
-  const completionsByDate = groupWindow(completions.filter(({ isEssential }) => !isEssential));
+  const selectWindow = (items) => filterByPeriod(items, windowStart, today);
+  const checkInsByDate = groupByLocalDate(selectWindow(checkIns).filter(getEffectiveZone));
+  const completionsByDate = groupByLocalDate(
+    selectWindow(completions).filter(({ isEssential }) => !isEssential),
+  );
 
   const countCompletions = (date) => completionsByDate.get(date)?.length ?? 0;
   const isBoomDay = (date) =>

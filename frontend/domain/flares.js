@@ -70,12 +70,12 @@ export function getFlareMinutes({ start, end }) {
 }
 
 /** Trims text and collapses its white space. */
-export function cleanTrigger(text) {
+function cleanTrigger(text) {
   return text.trim().replace(/\s+/g, ' ');
 }
 
 /** Triggers that differ only in letter case, spacing or Unicode composition share a key. */
-export function getTriggerKey(text) {
+function getTriggerKey(text) {
   return cleanTrigger(text).normalize('NFC').toLowerCase();
 }
 

@@ -75,7 +75,7 @@ function computeMean(values) {
  * Returns `{ dayCount, capacity }`: the number of days with a score for dimensionId, and their mean
  * capacity from 0 to 100, null without any. Each day counts once, however many check-ins it has.
  */
-export function summarizeDimension(days, dimensionId) {
+function summarizeDimension(days, dimensionId) {
   const dayScores = days
     .map(({ checkIns }) => listScores(checkIns, dimensionId))
     .filter((scores) => scores.length > 0)

@@ -22,8 +22,8 @@ export function MonthList({ items, getDate, renderRow, ...listProps }) {
     <FlatList
       data={groupByMonth(items, getDate)}
       keyExtractor={([month]) => month}
-      initialNumToRender={4}
-      windowSize={7}
+      initialNumToRender={3}
+      windowSize={3}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.page }]}
       renderItem={({ item: [month, monthItems] }) => (
         <View style={styles.month}>

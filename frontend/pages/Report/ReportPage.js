@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
@@ -18,7 +18,7 @@ import { renderReport } from './document/renderReport';
 import { PAGE_MARGIN_POINTS } from './document/styleSheet';
 import { useReport } from './useReport';
 
-function PeriodCard({ period, error, onChange }) {
+const PeriodCard = memo(function PeriodCard({ period, error, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
   const periodNames = Object.keys(PERIOD_DAY_COUNTS);
@@ -44,7 +44,7 @@ function PeriodCard({ period, error, onChange }) {
       />
     </Card>
   );
-}
+});
 
 export function ReportPage() {
   const { t } = useTranslation();

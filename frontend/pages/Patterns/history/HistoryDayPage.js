@@ -26,7 +26,7 @@ export function HistoryDayPage({ navigation, route }) {
   const period = { startDate: date, endDate: date };
   const { days, status } = useDays(period);
   const flares = listFlaresInPeriod(useItems('flare'), period, today);
-  const [{ checkIns }] = days;
+  const checkIns = days[0]?.checkIns ?? [];
 
   return (
     <Page header={<PageHeader title={t('historyDay.title')} />}>
@@ -61,7 +61,7 @@ export function HistoryDayPage({ navigation, route }) {
       {checkIns.map((checkIn) => (
         <CheckInCard key={checkIn.id} checkIn={checkIn} />
       ))}
-      {checkIns.length === 0 && <HistoryStatus status={status} />}
+      <HistoryStatus status={status} />
       {checkIns.length === 0 && status === 'loaded' && (
         <EmptyState
           icon={ZONE_ICONS.unknown}

@@ -2,18 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/layout/Page';
 import { PageHeader } from '../../../components/layout/PageHeader';
 import { ListRow } from '../../../components/ListRow';
-import { useToday } from '../../../context/ClockContext';
 import { formatDate } from '../../../locales/formatDates';
 import { ZONE_ICONS } from '../../../styles/icons';
 import { HistoryStatus } from '../HistoryStatus';
 import { MonthList } from '../MonthList';
-import { describeDayZone, describePeriod } from './describeDays';
+import { describeDayZone } from './describeDays';
 import { useDays } from './useDays';
 
 /** The zone chart as a list. `route.params` is the period's `{ startDate, endDate }`. */
 export function HistoryDaysPage({ navigation, route }) {
   const { t } = useTranslation();
-  const today = useToday();
   const { days, status } = useDays(route.params);
 
   function renderDay(day) {
@@ -35,12 +33,12 @@ export function HistoryDaysPage({ navigation, route }) {
   }
 
   return (
-    <Page isScrollable={false} header={<PageHeader title={describePeriod(route.params, today, t)} />}>
+    <Page isScrollable={false} header={<PageHeader title={t('history.daysTitle')} />}>
       <MonthList
-        items={status === 'loaded' ? [...days].reverse() : []}
+        items={[...days].reverse()}
         getDate={({ date }) => date}
         renderRow={renderDay}
-        initialNumToRender={2}
+        initialNumToRender={1}
         maxToRenderPerBatch={1}
         ListEmptyComponent={<HistoryStatus status={status} />}
       />

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -91,7 +92,7 @@ export const TrendsCard = memo(function TrendsCard({ days, rangeName }) {
       <ChartAxis days={days} />
     </Card>
   );
-});
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   trend: { gap: SPACING.tiny },

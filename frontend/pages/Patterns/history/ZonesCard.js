@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,20 +7,18 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../context/ClockContext';
 import { HISTORY_RANGES, countZones, splitIntoColumns } from '../../../domain/history';
 import { ZONE_ICONS } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
 import { CardTitle } from '../CardTitle';
-import { HistoryStatus } from '../HistoryStatus';
+import { HISTORY_STATUSES } from '../HistoryStatus';
 import { ChartAxis } from './ChartAxis';
+import { ChartPlaceholder } from './ChartPlaceholder';
 import { describePeriod } from './describeDays';
 import { RangeSelector } from './RangeSelector';
 import { ZoneChart } from './ZoneChart';
-
-const CHART_AREA_HEIGHT = 134;
 
 function ZoneCounts({ days }) {
   const { t } = useTranslation();
@@ -36,11 +35,10 @@ function EmptyPeriod({ isCurrent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.placeholder}>
-      <IconTile icon={ZONE_ICONS.unknown} size={64} isRound />
-      <Text variant="secondary" align="center">
-        {t(isCurrent ? 'history.emptyCurrentPeriod' : 'history.emptyPeriod')}
-      </Text>
+    <ChartPlaceholder
+      icon={ZONE_ICONS.unknown}
+      textKey={isCurrent ? 'history.emptyCurrentPeriod' : 'history.emptyPeriod'}
+    >
       {isCurrent && (
         <Button
           variant="tonal"
@@ -49,7 +47,7 @@ function EmptyPeriod({ isCurrent }) {
           onPress={() => navigation.navigate('CheckIn')}
         />
       )}
-    </View>
+    </ChartPlaceholder>
   );
 }
 
@@ -62,7 +60,7 @@ export const ZonesCard = memo(function ZonesCard({ view, onChangeView, period, d
   const { daysPerColumn } = HISTORY_RANGES[rangeName];
   const hasFlare = days.some((day) => day.hasFlare);
   const isLoaded = status === 'loaded';
-  const hasChart = isLoaded && (hasFlare || days.some(({ checkIns }) => checkIns.length > 0));
+  const hasChart = hasFlare || days.some(({ checkIns }) => checkIns.length > 0);
 
   function openColumn(columnDays) {
     const startDate = columnDays[0].date;
@@ -92,11 +90,7 @@ export const ZonesCard = memo(function ZonesCard({ view, onChangeView, period, d
         </>
       )}
       {isLoaded && !hasChart && <EmptyPeriod isCurrent={periodOffset === 0} />}
-      {!isLoaded && (
-        <View style={styles.status}>
-          <HistoryStatus status={status} />
-        </View>
-      )}
+      {!isLoaded && <ChartPlaceholder tone="neutral" {...HISTORY_STATUSES[status]} />}
       <View style={styles.pager}>
         <IconButton
           variant="plain"
@@ -127,7 +121,7 @@ export const ZonesCard = memo(function ZonesCard({ view, onChangeView, period, d
       </View>
     </Card>
   );
-});
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.tiny },
@@ -140,13 +134,6 @@ const styles = StyleSheet.create({
     minHeight: 26,
   },
   counts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.tiny },
-  placeholder: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.gap,
-    minHeight: CHART_AREA_HEIGHT,
-  },
-  status: { justifyContent: 'center', minHeight: CHART_AREA_HEIGHT },
   pager: {
     alignItems: 'center',
     flexDirection: 'row',
