@@ -1,10 +1,10 @@
-import fs from 'node:fs/promises';
 import { syncRecords } from 'frontend/api/sync';
 import { saveItem } from 'frontend/domain/changes';
 import { buildTask } from 'frontend/test/builders';
 import { signInThroughApi, uploadChanges } from '../dev/demo/accountClient';
 import { buildDemoChanges } from '../dev/demo/demoChanges';
 import { API_URL } from './support/addresses';
+import { chooseFile, downloadFile, openSettingsRow, restoreArchive } from './support/dataFiles';
 import {
   completeSignIn,
   createAccount,
@@ -15,30 +15,6 @@ import {
   signIn,
   test,
 } from './support/fixtures';
-
-async function openSettingsRow(page, rowName) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, /^Settings/).click();
-  await getButton(page, rowName).click();
-}
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
-  return { name: download.suggestedFilename(), buffer: await fs.readFile(await download.path()) };
-}
-
-async function chooseFile(page, buttonName, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, buttonName).click(),
-  ]);
-  await chooser.setFiles(file);
-}
-
-async function restoreArchive(page, { name, buffer }) {
-  await chooseFile(page, 'Choose archive', { name, buffer, mimeType: 'application/zip' });
-  await getButton(page, 'Restore').click();
-}
 
 async function deleteAccount(page) {
   await getButton(page, 'Delete my account').click();
