@@ -36,6 +36,15 @@ async function openSpinners(spinner, { isPresetOn } = {}) {
   return services;
 }
 
+test('a long question is shortened in the list', async () => {
+  await startDecision();
+  await enterText('What am I deciding?', 'x'.repeat(500));
+
+  await pressControl('Close');
+
+  expect(await screen.findByText(`${'x'.repeat(80)}…`)).toBeOnTheScreen();
+});
+
 test('a finished decision is listed with its outcome', async () => {
   await openSummary();
   expect(screen.getByText('“The rent is lower”')).toBeOnTheScreen();
