@@ -42,10 +42,14 @@ test('More and each page of Settings', async ({ page }) => {
 });
 
 test('unsynced changes, offline and with an expired session', async ({ page, context }) => {
-  const titles = [buildLongText(200), 'Book the dentist', 'Water the ferns'];
+  const titles = [
+    buildLongText(200),
+    'Book the dentist',
+    ...[...'ABCDEFGHIJ'].map((letter) => `Routine ${letter}`),
+  ];
   await openAccount(page, {
     user: { displayName: buildLongText(60) },
-    changes: titles.map((title) => buildTask({ title })),
+    changes: titles.map((title) => buildTask({ title, recurrence: 'daily' })),
   });
   await getText(page, 'Book the dentist').waitFor();
   await context.setOffline(true);
@@ -55,6 +59,8 @@ test('unsynced changes, offline and with an expired session', async ({ page, con
   await capturePage(page, 'settings-long-name');
   await getButton(page, 'Sync').click();
   await capturePage(page, 'sync-offline');
+  await getButton(page, /^Show more/).scrollIntoViewIfNeeded();
+  await capturePage(page, 'sync-many');
   await getButton(page, 'Back').click();
   await getButton(page, 'Sign out').click();
   await capturePage(page, 'sign-out-offline');
