@@ -54,10 +54,10 @@ export function SessionProvider({ children }) {
     if (session) saveSession(services.secureStorage, session).catch(() => {});
   }, [services, session]);
 
-  /** Erases this phone's copy and signs out. With keepPending, unsynced records stay for the next sign-in. */
+  /** Erases this phone's copy and signs out. keepPending keeps the unsynced records, and keepAll every record. */
   const endSession = useCallback(
-    async ({ keepPending }) => {
-      await store.erase({ keepPending });
+    async ({ keepPending, keepAll }) => {
+      await (keepAll ? store.localValues.clear() : store.erase({ keepPending }));
       setAccount((current) => (current.store === store ? SIGNED_OUT : current));
       await removeSession(services.secureStorage);
     },
@@ -65,12 +65,14 @@ export function SessionProvider({ children }) {
   );
 
   const token = session?.token;
+  const isExpired = Boolean(session?.isExpired);
 
   /** Ends the session on this phone at once, and on the server as soon as it can be reached. */
   const signOut = useCallback(async () => {
     await revocations.add(token);
-    await endSession({ keepPending: true });
-  }, [revocations, token, endSession]);
+    // A server restore expires every session, and this phone can then hold the only copy of a synced record.
+    await endSession({ keepPending: true, keepAll: isExpired });
+  }, [revocations, token, isExpired, endSession]);
 
   const client = useMemo(() => {
     function handleError(error) {
@@ -80,7 +82,7 @@ export function SessionProvider({ children }) {
     }
     return createApiClient(services.http, { token, onError: handleError });
   }, [services, token, updateSession, endSession]);
-  useDeletionCheck(client, Boolean(session?.isExpired));
+  useDeletionCheck(client, isExpired);
 
   const signIn = useCallback(
     async (email, code) => {
@@ -93,8 +95,6 @@ export function SessionProvider({ children }) {
       const accountStore =
         store?.userId === userId ? store : await RecordStore.open({ storage, clock, userId });
       await accountStore.updateRecords((cache) => [mergeServerRecord(cache.getRecord(user), user)]);
-      // Another account's expired session ends here, as it would by signing out.
-      if (store && store !== accountStore) await store.erase({ keepPending: true });
       const newSession = { token, userId, email, renewedAt: clock.now().toISOString(), isExpired: false };
       setAccount({ status: 'signedIn', session: newSession, store: accountStore });
     },

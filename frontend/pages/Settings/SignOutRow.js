@@ -40,7 +40,7 @@ export function SignOutRow() {
         visible={isConfirming && Boolean(session)}
         onClose={() => setIsConfirming(false)}
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={t(session?.isExpired ? 'signOut.expiredMessage' : 'signOut.message')}
         confirmLabel={t('signOut.confirm')}
         cancelLabel={t('signOut.cancel')}
         isBusy={isBusy}
