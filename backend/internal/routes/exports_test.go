@@ -26,6 +26,12 @@ func (*unreachableStore) Put(context.Context, string, io.ReadSeeker) error {
 	return errors.New("connection refused")
 }
 
+type unreadableStore struct{ fakes.ObjectStore }
+
+func (*unreadableStore) Get(context.Context, string) (io.ReadCloser, error) {
+	return nil, errors.New("connection refused")
+}
+
 func createExport(member *testserver.Member) api.Export {
 	return testserver.Decode[api.Export](member.Send(http.MethodPost, "/exports", nil))
 }
@@ -82,6 +88,7 @@ func TestExportDoesNotDependOnTheObjectStore(t *testing.T) {
 	for name, configure := range map[string]func(*app.Options){
 		"not configured": func(options *app.Options) { options.ObjectStore = nil },
 		"unreachable":    func(options *app.Options) { options.ObjectStore = &unreachableStore{} },
+		"unreadable":     func(options *app.Options) { options.ObjectStore = &unreadableStore{} },
 	} {
 		t.Run(name, func(t *testing.T) {
 			member := testserver.New(t, configure).SignIn(memberEmail)

@@ -3,6 +3,8 @@ package routes_test
 import (
 	"archive/zip"
 	"bytes"
+	"encoding/json"
+	"fmt"
 	"io"
 	"net/http"
 	"strings"
@@ -50,6 +52,24 @@ func TestRestoreIntoANewAccountReturnsEveryRecord(t *testing.T) {
 	assert.Equal(t, api.RestoreResult{RestoredCount: 603}, result)
 	assert.Equal(t, "Sam", newMember.GetData(api.RecordTypeUser, newMember.UserID)["displayName"])
 	assert.Equal(t, "Hello", newMember.GetData(api.RecordTypeSupportRequest, requestID)["message"])
+}
+
+func TestFiveYearsOfCheckInsAreRestored(t *testing.T) {
+	const checkInCount = 5478
+	answers := make([]map[string]any, 11)
+	for index := range answers {
+		answers[index] = map[string]any{"questionId": fmt.Sprint("question", index), "value": 0.5, "text": "Has an upsetting thought kept coming back this hour?"}
+	}
+	checkIns := make([]api.Record, checkInCount)
+	for index := range checkIns {
+		at := baseTime.Add(time.Duration(-8*index) * time.Hour)
+		data, err := json.Marshal(map[string]any{"kind": "morning", "at": at, "localDate": at.Format(time.DateOnly), "answers": answers, "dimensionScores": map[string]any{}})
+		require.NoError(t, err)
+		checkIns[index] = api.Record{Type: api.RecordTypeCheckIn, ID: fmt.Sprint(index), UpdatedAt: at.Format(time.RFC3339), Data: data}
+	}
+	content, err := archive.Encode(checkIns, baseTime.Format(time.RFC3339))
+	require.NoError(t, err)
+	assert.Equal(t, api.RestoreResult{RestoredCount: checkInCount}, restoreArchive(testserver.New(t).SignIn(memberEmail), content))
 }
 
 // saveUser writes the member's user record with an updatedAt of baseTime plus offset.
@@ -161,6 +181,8 @@ func TestBadArchiveNamesTheCauseAndChangesNothing(t *testing.T) {
 		"another format": {buildArchive(`{"version": 1}`), "archive_invalid", "format=", 400},
 		"newer version":  {buildArchive(`{"format": "evenkeel-archive", "version": 2, "records": {}}`), "archive_version_unsupported", "version=2", 400},
 		"invalid record": {buildArchive(header + "[" + task + ", null]}"), "archive_invalid", "records[1]", 400},
+		"no records":     {buildArchive(header + "null}"), "archive_invalid", "no records array", 400},
+		"large record":   {buildArchive(header + `[{"data": "` + strings.Repeat("a", 4<<20) + `"}]}`), "archive_invalid", "at most", 400},
 		"large upload":   {strings.Repeat("a", archive.MaxArchiveBytes+1), "archive_too_large", "32 MiB", 413},
 		"large document": {buildArchive(strings.Repeat(" ", archive.MaxDocumentBytes+1)), "archive_too_large", "100 MiB", 413},
 	} {

@@ -2,7 +2,9 @@ package services
 
 import (
 	"context"
+	"errors"
 	"log/slog"
+	"sync"
 	"time"
 
 	"evenkeel/backend/api"
@@ -22,6 +24,8 @@ type Exports struct {
 	Files    *StoredFiles
 	Logger   *slog.Logger
 	Now      func() time.Time
+	// buildMutex keeps one account's records in memory at a time.
+	buildMutex sync.Mutex
 }
 
 // Create stores an archive and returns its path. When the store is missing or fails, the path streams one.
@@ -42,12 +46,17 @@ func (e *Exports) Create(ctx context.Context, userID string) (*api.Export, error
 	return export, nil
 }
 
-// Read returns the ZIP file of an export that userID owns.
+// Read returns the ZIP file of an export that userID owns. When the store fails, it builds a new one.
 func (e *Exports) Read(ctx context.Context, userID, exportID string) ([]byte, error) {
 	if exportID == streamedExportID {
 		return e.buildArchive(ctx, userID)
 	}
-	return e.Files.read(ctx, userID, exportID)
+	content, err := e.Files.read(ctx, userID, exportID)
+	if err == nil || errors.Is(err, errFileNotFound) || ctx.Err() != nil {
+		return content, err
+	}
+	e.Logger.Error("reading an export failed", "error", err)
+	return e.buildArchive(ctx, userID)
 }
 
 // GetFileName returns the name under which an archive is saved.
@@ -59,6 +68,8 @@ func (e *Exports) buildArchive(ctx context.Context, userID string) ([]byte, erro
 	if err := archiveBuildQuota.consumeAndCommit(ctx, e.Database, userID, e.Now()); err != nil {
 		return nil, err
 	}
+	e.buildMutex.Lock()
+	defer e.buildMutex.Unlock()
 	rows, err := e.Database.Read(ctx).ListAllLiveRecords(userID)
 	if err != nil {
 		return nil, err

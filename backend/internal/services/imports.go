@@ -2,7 +2,6 @@ package services
 
 import (
 	"context"
-	"encoding/json"
 	"log/slog"
 	"maps"
 	"reflect"
@@ -98,34 +97,27 @@ type parsedArchive struct {
 }
 
 func parseArchive(userID string, content []byte, now time.Time) (*parsedArchive, error) {
-	encodedRecords, err := archive.Decode(content)
-	if err != nil {
-		return nil, err
-	}
 	var parsed parsedArchive
-	for index, encodedRecord := range encodedRecords {
-		var input api.UnvalidatedRecord
-		if err := json.Unmarshal(encodedRecord, &input); err != nil {
-			return nil, archive.NewInvalidError("records[%d] is not an object", index)
-		}
+	err := archive.Decode(content, func(index int, input api.UnvalidatedRecord) error {
 		isOtherAccountUser := input["type"] == string(api.RecordTypeUser) && input["id"] != userID
 		if isOtherAccountUser {
 			input["id"] = userID
 		}
 		record, rejection := parseRecord(userID, input, now, sourceRestore)
 		if rejection != nil {
-			return nil, archive.NewInvalidError("records[%d]: %s", index, rejection.Message)
+			return archive.NewInvalidError("records[%d]: %s", index, rejection.Message)
 		}
 		// A restore never deletes.
 		if record.Deleted {
-			continue
+			return nil
 		}
 		parsed.records = append(parsed.records, record)
 		if isOtherAccountUser {
 			parsed.otherAccountUser = record
 		}
-	}
-	return &parsed, nil
+		return nil
+	})
+	return &parsed, err
 }
 
 // mergeUserSettings lets archived supply the settings that a newer stored user record has left unset.
