@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
@@ -19,7 +20,7 @@ const (
 func (a *App) Serve(ctx context.Context, address string, handler http.Handler) error {
 	listener, err := net.Listen("tcp", address)
 	if err != nil {
-		return err
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
 	errorLog := slog.NewLogLogger(a.logger.Handler(), slog.LevelError)
 	cronLogger := cron.PrintfLogger(errorLog)

@@ -52,6 +52,9 @@ type Config struct {
 func Load(environment map[string]string) (*Config, error) {
 	var config Config
 	err := env.ParseWithOptions(&config, env.Options{Environment: environment})
+	if errors.Is(err, env.ParseError{}) {
+		err = errors.Join(err, fmt.Errorf("settings with an invalid value: %v", listUnparsableSettings(environment)))
+	}
 	if config.JWTSecret != "" && !isStrongSecret(config.JWTSecret) {
 		err = errors.Join(err, fmt.Errorf("JWT_SECRET must be at least %d random characters; generate one with `openssl rand -hex 32`", minSecretLength))
 	}
@@ -63,6 +66,17 @@ func Load(environment map[string]string) (*Config, error) {
 		err = errors.Join(err, errors.New("TERMS_URL and PRIVACY_URL are required when a store is configured"))
 	}
 	return &config, err
+}
+
+// listUnparsableSettings parses each setting alone, because env.ParseError names only the Go field.
+func listUnparsableSettings(environment map[string]string) []string {
+	var names []string
+	for name, value := range environment {
+		if _, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: value}}); errors.Is(err, env.ParseError{}) {
+			names = append(names, name)
+		}
+	}
+	return names
 }
 
 func isOrigin(value string) bool {

@@ -3,6 +3,7 @@ package routes
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"net/http"
 
@@ -42,7 +43,7 @@ type Options struct {
 func NewRouter(allServices Services, options Options) (*gin.Engine, error) {
 	router := gin.New()
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
-		return nil, err
+		return nil, fmt.Errorf("TRUSTED_PROXIES is invalid: %w", err)
 	}
 	router.Use(logRequests(options.Logger), writeErrors(options.Logger), setResponseHeaders)
 	router.NoRoute(handle(func(*gin.Context) error {
