@@ -52,10 +52,14 @@ func createChat(t *testing.T, model stubModel, configure ...func(*app.Options)) 
 	}
 	useModel := func(options *app.Options) { options.CompanionModel = &model }
 	server := testserver.New(t, append([]func(*app.Options){useModel}, configure...)...)
-	member := server.SignIn(memberEmail)
+	return joinChat(server, &model, memberEmail, purchaseToken)
+}
+
+func joinChat(server *testserver.Server, model *stubModel, email, purchaseToken string) chat {
+	member := server.SignIn(email)
 	member.VerifyPurchase(purchaseToken)
 	member.Save(api.RecordTypeUser, member.UserID, map[string]any{"companionOptIn": true})
-	return chat{server: server, member: member, socket: member.Connect(), model: &model}
+	return chat{server: server, member: member, socket: member.Connect(), model: model}
 }
 
 func (c chat) saveMessage(id, role, text string) {

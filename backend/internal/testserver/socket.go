@@ -25,6 +25,8 @@ const (
 	packetConnectError    = "44"
 )
 
+const acknowledgementID = "1"
+
 // Socket is a minimal Socket.IO client on the WebSocket transport.
 type Socket struct {
 	server     *Server
@@ -63,12 +65,16 @@ func (s *Socket) ReadConnectError() string {
 	return decodeJSON[struct{ Message string }](s, s.readPacket(packetConnectError)).Message
 }
 
-// SendMessage emits a message event and returns its acknowledgement.
-func (s *Socket) SendMessage(id, text string) api.CompanionAcknowledgement {
+// EmitMessage emits a message event and reads nothing.
+func (s *Socket) EmitMessage(id, text string) {
 	event, err := json.Marshal([]any{"message", api.CompanionMessageEvent{ID: id, Text: text}})
 	require.NoError(s.server.T, err)
-	const acknowledgementID = "1"
 	s.writePacket(packetEvent + acknowledgementID + string(event))
+}
+
+// SendMessage emits a message event and returns its acknowledgement.
+func (s *Socket) SendMessage(id, text string) api.CompanionAcknowledgement {
+	s.EmitMessage(id, text)
 	return decodeJSON[[]api.CompanionAcknowledgement](s, s.readPacket(packetAcknowledgement+acknowledgementID))[0]
 }
 
