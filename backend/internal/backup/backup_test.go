@@ -39,6 +39,7 @@ func createMember(t *testing.T) (*testserver.Server, *testserver.Member) {
 }
 
 func TestRestoreBringsBackTheRecords(t *testing.T) {
+	t.Parallel()
 	server, member := createMember(t)
 	member.Sync(nil, testserver.BuildTask("a", "Before the backup", time.Now()))
 	restoreBackup(server, createBackup(server))
@@ -46,12 +47,14 @@ func TestRestoreBringsBackTheRecords(t *testing.T) {
 }
 
 func TestRestoreRevokesSessions(t *testing.T) {
+	t.Parallel()
 	server, member := createMember(t)
 	restoreBackup(server, createBackup(server))
 	member.Send(http.MethodGet, "/records/task", nil).RequireError(http.StatusUnauthorized, "unauthorized")
 }
 
 func TestRestoreInvalidatesCursors(t *testing.T) {
+	t.Parallel()
 	server, member := createMember(t)
 	request := api.SyncRequest{Cursor: new(member.Sync(nil).Cursor), Records: []api.UnvalidatedRecord{}}
 	restoreBackup(server, createBackup(server))
@@ -59,6 +62,7 @@ func TestRestoreInvalidatesCursors(t *testing.T) {
 }
 
 func TestAnAccountNewerThanTheBackupGetsItsIDBack(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	backupPath := createBackup(server)
 	member := server.SignIn(memberEmail)
@@ -67,6 +71,7 @@ func TestAnAccountNewerThanTheBackupGetsItsIDBack(t *testing.T) {
 }
 
 func TestRestoreReappliesAnAccountDeletion(t *testing.T) {
+	t.Parallel()
 	server, member := createMember(t)
 	backupPath := createBackup(server)
 	member.Send(http.MethodDelete, "/account", nil)
@@ -78,6 +83,7 @@ func TestRestoreReappliesAnAccountDeletion(t *testing.T) {
 }
 
 func TestRestoreReappliesWhatHappenedToAnAcceptedInvite(t *testing.T) {
+	t.Parallel()
 	for expectedState, change := range map[string]func(*testserver.Server, *testserver.Member){
 		"declined": func(server *testserver.Server, _ *testserver.Member) { server.Respond(server.GetInvitePath(), "stop") },
 		"revoked":  func(_ *testserver.Server, member *testserver.Member) { member.Save(api.RecordTypeContact, "jo", nil) },
@@ -99,6 +105,7 @@ func TestRestoreReappliesWhatHappenedToAnAcceptedInvite(t *testing.T) {
 }
 
 func TestAContactThatDeclinedAfterTheBackupIsNotInvitedAgain(t *testing.T) {
+	t.Parallel()
 	server, member := createMember(t)
 	backupPath := createBackup(server)
 	member.SaveContact("jo", nil)
@@ -109,6 +116,7 @@ func TestAContactThatDeclinedAfterTheBackupIsNotInvitedAgain(t *testing.T) {
 }
 
 func TestARejectedUploadKeepsADeclineFromAfterTheBackup(t *testing.T) {
+	t.Parallel()
 	server, member := createMember(t)
 	backupPath := createBackup(server)
 	member.SaveContact("jo", nil)
@@ -126,6 +134,7 @@ func TestARejectedUploadKeepsADeclineFromAfterTheBackup(t *testing.T) {
 }
 
 func TestRestoreRevokesTheInviteOfAContactWhoSignedUpAndDeletedTheirAccount(t *testing.T) {
+	t.Parallel()
 	const contactEmail = "jo@example.test"
 	server, member := createMember(t)
 	member.SaveContact("jo", map[string]any{"method": "push", "address": contactEmail})
@@ -137,17 +146,20 @@ func TestRestoreRevokesTheInviteOfAContactWhoSignedUpAndDeletedTheirAccount(t *t
 }
 
 func TestRestoreRefusesToReplaceADatabase(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	storage := config.Storage{DatabasePath: server.Options.DatabasePath, RevocationLogPath: server.RevocationLogPath}
 	assert.ErrorContains(t, backup.Restore(t.Context(), createBackup(server), storage), "exists")
 }
 
 func TestRestoreRequiresTheRevocationLog(t *testing.T) {
+	t.Parallel()
 	storage := config.Storage{DatabasePath: filepath.Join(t.TempDir(), "new.db"), RevocationLogPath: filepath.Join(t.TempDir(), "missing")}
 	assert.ErrorContains(t, backup.Restore(t.Context(), createBackup(testserver.New(t)), storage), "REVOCATION_LOG_PATH")
 }
 
 func TestBackupDeletesThoseFrom30DaysAgo(t *testing.T) {
+	t.Parallel()
 	databasePath, directory := testserver.New(t).Options.DatabasePath, t.TempDir()
 	var createdPaths []string
 	for _, dayCount := range []int{0, 2, 30} {

@@ -67,6 +67,7 @@ func createOwner(t *testing.T) (*testserver.Server, *testserver.Member, map[stri
 }
 
 func TestNoRouteLetsAnotherMemberReadOrChangeAnAccount(t *testing.T) {
+	t.Parallel()
 	server, owner, cases := createOwner(t)
 	expectedRecords := owner.Sync(nil).Records
 	for pathTemplate, item := range schema.Document.Paths.Map() {
@@ -86,6 +87,7 @@ func TestNoRouteLetsAnotherMemberReadOrChangeAnAccount(t *testing.T) {
 }
 
 func TestEveryInvitePageRefusesAnAlteredToken(t *testing.T) {
+	t.Parallel()
 	server, _, invitePath := createAcceptedInvite(t, nil)
 	const form = "action=stop&answer=here&quietStart=01:00&quietEnd=02:00&timezone=UTC"
 	for pathTemplate, item := range schema.Document.Paths.Map() {

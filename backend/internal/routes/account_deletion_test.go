@@ -50,6 +50,7 @@ func createMemberWithAllData(t *testing.T) (*testserver.Server, *testserver.Memb
 }
 
 func TestDeletionLeavesNoRowInAnyTable(t *testing.T) {
+	t.Parallel()
 	server, member := createMemberWithAllData(t)
 	expectedCounts := map[string]int{"deleted_accounts": 1}
 	for table, rowCount := range countRowsByTable(t, server) {
@@ -63,6 +64,7 @@ func TestDeletionLeavesNoRowInAnyTable(t *testing.T) {
 }
 
 func TestDeletedTextLeavesTheDatabaseFiles(t *testing.T) {
+	t.Parallel()
 	server, member := createMemberWithAllData(t)
 	deleteAccount(t, member)
 	server.Advance(time.Minute)
@@ -77,6 +79,7 @@ func TestDeletedTextLeavesTheDatabaseFiles(t *testing.T) {
 }
 
 func TestDeletionRemovesOnlyThatAccountsFiles(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	createExport(server.SignIn(contactEmail))
 	expectedKeys := server.ObjectStore.ListKeys()
@@ -87,6 +90,7 @@ func TestDeletionRemovesOnlyThatAccountsFiles(t *testing.T) {
 }
 
 func TestFilesThatDeletionMissedAreRemovedLater(t *testing.T) {
+	t.Parallel()
 	server, member := createMemberWithAllData(t)
 	server.Options.ObjectStore = &unreachableStore{}
 	server.Restart()
@@ -98,6 +102,7 @@ func TestFilesThatDeletionMissedAreRemovedLater(t *testing.T) {
 }
 
 func TestAnotherPhoneCannotSyncIntoANewAccount(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	otherPhone := server.SignIn(memberEmail)
 	deleteAccount(t, server.SignIn(memberEmail))
@@ -107,6 +112,7 @@ func TestAnotherPhoneCannotSyncIntoANewAccount(t *testing.T) {
 }
 
 func TestExpiredTokenOfADeletedAccountGets410(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	deleteAccount(t, member)
@@ -115,17 +121,20 @@ func TestExpiredTokenOfADeletedAccountGets410(t *testing.T) {
 }
 
 func TestMissingAccountIsNotReportedAsDeleted(t *testing.T) {
+	t.Parallel()
 	token := testserver.New(t).SignIn(memberEmail).Token
 	testserver.New(t).Send(http.MethodGet, "/subscription", token, nil).RequireError(http.StatusUnauthorized, "unauthorized")
 }
 
 func TestDeletingTheMemberRevokesTheirLinks(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, nil)
 	deleteAccount(t, member)
 	assert.Equal(t, http.StatusNotFound, server.Send(http.MethodGet, path, "", nil).Status)
 }
 
 func TestDeletingTheContactRevokesTheInvite(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, pushFields)
 	deleteAccount(t, server.SignIn(contactEmail))
 	assert.Subset(t, member.GetContact(contactID), map[string]any{"inviteState": "revoked", "contactUserId": nil})
@@ -133,6 +142,7 @@ func TestDeletingTheContactRevokesTheInvite(t *testing.T) {
 }
 
 func TestDeclineOutlastsTheContactsAccount(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, pushFields)
 	server.Respond(server.GetInvitePath(), "decline")
 	deleteAccount(t, server.SignIn(contactEmail))

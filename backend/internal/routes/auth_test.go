@@ -28,11 +28,13 @@ func useFixedCode(options *app.Options) {
 }
 
 func TestSignInNormalizesEmail(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	assert.Equal(t, server.SignIn(memberEmail).UserID, server.SignIn("  Sam@Example.TEST ").UserID)
 }
 
 func TestCodeWorksOnce(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	code := server.RequestCode(memberEmail)
 	require.Equal(t, http.StatusOK, server.VerifyCode(memberEmail, code).Status)
@@ -40,6 +42,7 @@ func TestCodeWorksOnce(t *testing.T) {
 }
 
 func TestCodeExpiresAfterTenMinutes(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	code := server.RequestCode(memberEmail)
 	server.Clock.Advance(10 * time.Minute)
@@ -47,6 +50,7 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 }
 
 func TestCodeIsVoidAfterFiveWrongAttempts(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, useFixedCode)
 	code := server.RequestCode(memberEmail)
 	for range 5 {
@@ -56,6 +60,7 @@ func TestCodeIsVoidAfterFiveWrongAttempts(t *testing.T) {
 }
 
 func TestCodeIsNotStoredAsText(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, useFixedCode)
 	code := server.RequestCode(memberEmail)
 	server.Restart()
@@ -65,12 +70,14 @@ func TestCodeIsNotStoredAsText(t *testing.T) {
 }
 
 func TestVerifyRequiresAgeConfirmation(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	request := api.VerifyRequest{Email: memberEmail, Code: server.RequestCode(memberEmail)}
 	server.Send(http.MethodPost, "/auth/verify", "", request).RequireError(http.StatusBadRequest, "age_not_confirmed")
 }
 
 func TestSixthCodeRequestInAnHourIsRateLimited(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	for range 5 {
 		server.RequestCode(memberEmail)
@@ -89,6 +96,7 @@ func failMail(options *app.Options) {
 }
 
 func TestUndeliveredCodesDoNotCountTowardsTheLimit(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, failMail)
 	for range 6 {
 		response := server.Send(http.MethodPost, "/auth/request-code", "", api.RequestCodeRequest{Email: memberEmail})
@@ -97,6 +105,7 @@ func TestUndeliveredCodesDoNotCountTowardsTheLimit(t *testing.T) {
 }
 
 func TestUndeliveredCodeThatWasGuessedCountsTowardsTheLimit(t *testing.T) {
+	t.Parallel()
 	var server *testserver.Server
 	server = testserver.New(t, useFixedCode, func(options *app.Options) {
 		options.Mailer = mailerFunc(func(context.Context) error {
@@ -112,6 +121,7 @@ func TestUndeliveredCodeThatWasGuessedCountsTowardsTheLimit(t *testing.T) {
 }
 
 func TestCodeWorksAfterItsRequestWasCancelled(t *testing.T) {
+	t.Parallel()
 	requestContext, cancelRequest := context.WithCancel(t.Context())
 	server := testserver.New(t, useFixedCode, func(options *app.Options) {
 		options.Mailer = mailerFunc(func(ctx context.Context) error {
@@ -124,6 +134,7 @@ func TestCodeWorksAfterItsRequestWasCancelled(t *testing.T) {
 }
 
 func TestPublicRoutesAreRateLimitedPerIP(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, func(options *app.Options) {
 		options.RateLimits.PerIP = routes.RateLimit{Interval: time.Hour, Burst: 1}
 	})
@@ -132,6 +143,7 @@ func TestPublicRoutesAreRateLimitedPerIP(t *testing.T) {
 }
 
 func TestMalformedRequestNamesTheField(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	for body, expectedText := range map[string]string{
 		`{"email": "sam"}`: "body.email",
@@ -145,6 +157,7 @@ func TestMalformedRequestNamesTheField(t *testing.T) {
 }
 
 func TestVerifyReportsCompletedOnboarding(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	require.False(t, member.OnboardingCompleted)
@@ -153,12 +166,14 @@ func TestVerifyReportsCompletedOnboarding(t *testing.T) {
 }
 
 func TestSignOutRevokesTheToken(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	require.Equal(t, http.StatusNoContent, member.Send(http.MethodPost, "/auth/sign-out", nil).Status)
 	member.Send(http.MethodGet, "/records/task", nil).RequireError(http.StatusUnauthorized, "unauthorized")
 }
 
 func TestSessionExpiresAfterSixtyDays(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	server.Clock.Advance(60 * 24 * time.Hour)
@@ -166,6 +181,7 @@ func TestSessionExpiresAfterSixtyDays(t *testing.T) {
 }
 
 func TestRenewedTokenOutlivesTheOriginal(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	server.Clock.Advance(59 * 24 * time.Hour)

@@ -80,6 +80,7 @@ func (c chat) listMessages() []api.Record {
 }
 
 func TestReplyIsStoredUnderAnIDDerivedFromTheMessage(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	reply := chat.getReply("a", "Today was loud")
 	assert.Equal(t, []string{"a", "replied", "a:reply"}, []string{reply.MessageID, string(reply.Outcome), reply.Record.ID})
@@ -87,24 +88,28 @@ func TestReplyIsStoredUnderAnIDDerivedFromTheMessage(t *testing.T) {
 }
 
 func TestRetryReturnsTheSameReplyWithoutAModelCall(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	assert.Equal(t, chat.getReply("a", "Today was loud"), chat.getReply("a", "Today was loud"))
 	assert.Len(t, chat.model.calls, 1)
 }
 
 func TestCrisisTextOpensSupportWithZeroModelCalls(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	assert.Equal(t, api.CompanionReplyEvent{MessageID: "a", Outcome: api.CompanionOutcomeSupport}, chat.getReply("a", crisisText))
 	assert.Empty(t, chat.model.calls)
 }
 
 func TestCrisisCheckPrecedesLengthAndSubscription(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	chat.socket = chat.server.SignIn(contactEmail).Connect()
 	assert.Equal(t, api.CompanionOutcomeSupport, chat.getReply("a", strings.Repeat("word ", 1000)+crisisText).Outcome)
 }
 
 func TestRateLimitRefusesAllButCrisisText(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	for index := range 60 {
 		chat.getReply(fmt.Sprint(index), "Hello")
@@ -116,6 +121,7 @@ func TestRateLimitRefusesAllButCrisisText(t *testing.T) {
 }
 
 func TestCrisisTextDoesNotWaitForAnEarlierReply(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{release: make(chan struct{})})
 	defer close(chat.model.release)
 	chat.socket.SendMessage("a", "Hello")
@@ -123,6 +129,7 @@ func TestCrisisTextDoesNotWaitForAnEarlierReply(t *testing.T) {
 }
 
 func TestHistoryHoldsOnlyRecentAnsweredMessagesWithoutCrisisText(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	saveExchange := func(id, text string) {
 		chat.saveMessage(id, "user", text)
@@ -144,6 +151,7 @@ func TestHistoryHoldsOnlyRecentAnsweredMessagesWithoutCrisisText(t *testing.T) {
 }
 
 func TestInvalidTextIsRefused(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	for _, text := range []string{"", " \n", strings.Repeat("a", 2001)} {
 		assert.Equal(t, "invalid_request", chat.socket.SendMessage("a", text).Error.Code)
@@ -151,6 +159,7 @@ func TestInvalidTextIsRefused(t *testing.T) {
 }
 
 func TestCompanionRequiresAnActiveSubscription(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	chat.server.StoreVerifier.SetExpired(purchaseToken, true)
 	chat.server.Advance(day)
@@ -158,33 +167,39 @@ func TestCompanionRequiresAnActiveSubscription(t *testing.T) {
 }
 
 func TestCompanionRequiresOptIn(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	chat.member.Save(api.RecordTypeUser, chat.member.UserID, map[string]any{"companionOptIn": false})
 	assert.Equal(t, "opt_in_required", chat.socket.SendMessage("a", "Hello").Error.Code)
 }
 
 func TestCompanionRequiresAModel(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{}, func(options *app.Options) { options.CompanionModel = nil })
 	assert.Equal(t, "companion_unavailable", chat.socket.SendMessage("a", "Hello").Error.Code)
 }
 
 func TestModelFailureIsReportedAsUnavailable(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{err: errors.New("status=503")})
 	assert.Equal(t, api.CompanionReplyEvent{MessageID: "a", Outcome: api.CompanionOutcomeUnavailable}, chat.getReply("a", "Hello"))
 }
 
 func TestAdviceIsReplaced(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{reply: "You should take 20 mg of melatonin."})
 	assert.Contains(t, string(chat.getReply("a", "Hello").Record.Data), companion.NeutralReply)
 }
 
 func TestReplyThatRefersToCrisisHelpOpensSupport(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{reply: "Please call a crisis line."})
 	assert.Equal(t, api.CompanionOutcomeSupport, chat.getReply("a", "Hello").Outcome)
 	assert.Empty(t, chat.listMessages())
 }
 
 func TestLateReplyToADeletedMessageIsNotStored(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{release: make(chan struct{})})
 	chat.socket.SendMessage("a", "Hello")
 	<-chat.model.calls
@@ -195,6 +210,7 @@ func TestLateReplyToADeletedMessageIsNotStored(t *testing.T) {
 }
 
 func TestDeletingAMessageDeletesItsReply(t *testing.T) {
+	t.Parallel()
 	chat := createChat(t, stubModel{})
 	chat.getReply("a", "Hello")
 	chat.member.Save(api.RecordTypeCompanionMessage, "a", nil)

@@ -45,6 +45,7 @@ func getRejectionCode(t *testing.T, rejections []api.Rejection) string {
 }
 
 func TestInvalidAddressIsRejectedByField(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	for _, fields := range []map[string]any{{"address": "415 555 0123"}, {"address": "+1415"}, {"address": contactEmail}, {"method": "push"}} {
 		rejections := member.SaveContact(contactID, fields)
@@ -54,11 +55,13 @@ func TestInvalidAddressIsRejectedByField(t *testing.T) {
 }
 
 func TestClientCannotWriteInviteState(t *testing.T) {
+	t.Parallel()
 	_, member := createInvite(t, map[string]any{"inviteState": "accepted"})
 	assert.Equal(t, "pending", member.GetContact(contactID)["inviteState"])
 }
 
 func TestEditingAContactKeepsItsConsent(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	server.Respond(server.GetInvitePath(), "accept")
 	member.SaveContact(contactID, map[string]any{"name": "Joanna"})
@@ -66,6 +69,7 @@ func TestEditingAContactKeepsItsConsent(t *testing.T) {
 }
 
 func TestChangedAddressResetsConsent(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	oldPath := server.GetInvitePath()
 	server.Respond(oldPath, "accept")
@@ -75,6 +79,7 @@ func TestChangedAddressResetsConsent(t *testing.T) {
 }
 
 func TestRemovalRevokesTheLinkAndTheReminders(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	path := server.GetInvitePath()
 	member.Save(api.RecordTypeContact, contactID, nil)
@@ -84,6 +89,7 @@ func TestRemovalRevokesTheLinkAndTheReminders(t *testing.T) {
 }
 
 func TestOfflineRemovalWinsOverALaterAcceptance(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	removalTime := server.Clock.Now().Add(time.Minute)
 	server.Advance(time.Hour)
@@ -93,6 +99,7 @@ func TestOfflineRemovalWinsOverALaterAcceptance(t *testing.T) {
 }
 
 func TestAcceptanceAdvancesTheCursor(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	path := server.GetInvitePath()
 	cursor := member.Sync(nil).Cursor
@@ -103,6 +110,7 @@ func TestAcceptanceAdvancesTheCursor(t *testing.T) {
 }
 
 func TestDeclinedAddressCannotBeInvitedAgain(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, pushFields)
 	server.Respond(server.GetInvitePath(), "decline")
 	member.Save(api.RecordTypeContact, contactID, nil)
@@ -113,6 +121,7 @@ func TestDeclinedAddressCannotBeInvitedAgain(t *testing.T) {
 }
 
 func TestChangingTheAddressAndBackKeepsADecline(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	server.Respond(server.GetInvitePath(), "stop")
 	member.SaveContact(contactID, pushFields)
@@ -121,11 +130,13 @@ func TestChangingTheAddressAndBackKeepsADecline(t *testing.T) {
 }
 
 func TestDuplicateAddressIsRejected(t *testing.T) {
+	t.Parallel()
 	_, member := createInvite(t, nil)
 	assert.Equal(t, "duplicate_contact", getRejectionCode(t, member.SaveContact("second", nil)))
 }
 
 func TestOneBatchCanRemoveAndAddTheSameAddress(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	now := server.Clock.Now().Add(time.Second)
 	response := member.Sync(nil,
@@ -135,6 +146,7 @@ func TestOneBatchCanRemoveAndAddTheSameAddress(t *testing.T) {
 }
 
 func TestEleventhInviteOfADayIsRejected(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	for number := range 10 {
 		require.Empty(t, saveNumberedContact(member, number))
@@ -145,6 +157,7 @@ func TestEleventhInviteOfADayIsRejected(t *testing.T) {
 }
 
 func TestTwentyFirstContactIsRejected(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	for number := range 20 {
@@ -155,6 +168,7 @@ func TestTwentyFirstContactIsRejected(t *testing.T) {
 }
 
 func TestResendIsLimitedToOnceADay(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	server.GetInvitePath()
 	require.Equal(t, http.StatusOK, member.Send(http.MethodPost, "/contacts/jo/invite", nil).Status)
@@ -165,6 +179,7 @@ func TestResendIsLimitedToOnceADay(t *testing.T) {
 }
 
 func TestContactRoutesRefuseAnotherMember(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, nil)
 	other := server.SignIn("other@example.test")
 	other.Send(http.MethodPost, "/contacts/jo/invite", nil).RequireError(http.StatusNotFound, "not_found")

@@ -51,6 +51,7 @@ func readArchiveFile(t *testing.T, content []byte, name string) []byte {
 }
 
 func TestCSVKeepsTextIntactAndInert(t *testing.T) {
+	t.Parallel()
 	const notes = "<loud> café, \"bad\" & 🥄\nsecond line"
 	member := testserver.New(t).SignIn(memberEmail)
 	task := testserver.BuildTask("a", "=1+1", baseTime)
@@ -63,18 +64,21 @@ func TestCSVKeepsTextIntactAndInert(t *testing.T) {
 }
 
 func TestArchiveOmitsOtherMembersRecords(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	server.SignIn(contactEmail).Sync(nil, testserver.BuildTask("a", "Private title", baseTime))
 	assert.NotContains(t, string(readArchiveFile(t, downloadArchive(t, server.SignIn(memberEmail)), "evenkeel.json")), "Private title")
 }
 
 func TestOnlyTheOwnerDownloadsAnExport(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	path := createExport(server.SignIn(memberEmail)).DownloadPath
 	server.SignIn(contactEmail).Send(http.MethodGet, path, nil).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestExportIsDeletedAfter24Hours(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	path := createExport(member).DownloadPath
@@ -85,6 +89,7 @@ func TestExportIsDeletedAfter24Hours(t *testing.T) {
 }
 
 func TestExportDoesNotDependOnTheObjectStore(t *testing.T) {
+	t.Parallel()
 	for name, configure := range map[string]func(*app.Options){
 		"not configured": func(options *app.Options) { options.ObjectStore = nil },
 		"unreachable":    func(options *app.Options) { options.ObjectStore = &unreachableStore{} },

@@ -35,6 +35,16 @@ func buildZip(t *testing.T, name, content string) string {
 	return buffer.String()
 }
 
+// buildZipWithDeclaredSize returns a ZIP file whose document has byteCount in its header, and no content.
+func buildZipWithDeclaredSize(t *testing.T, byteCount uint64) string {
+	var buffer bytes.Buffer
+	writer := zip.NewWriter(&buffer)
+	_, err := writer.CreateRaw(&zip.FileHeader{Name: "evenkeel.json", Method: zip.Deflate, UncompressedSize64: byteCount})
+	require.NoError(t, err)
+	require.NoError(t, writer.Close())
+	return buffer.String()
+}
+
 // restoreIntoNewAccount exports member, deletes the account, signs up again and restores.
 func restoreIntoNewAccount(t *testing.T, server *testserver.Server, member *testserver.Member) (*testserver.Member, api.RestoreResult) {
 	content := downloadArchive(t, member)
@@ -44,6 +54,7 @@ func restoreIntoNewAccount(t *testing.T, server *testserver.Server, member *test
 }
 
 func TestRestoreIntoANewAccountReturnsEveryRecord(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, nil)
 	requestID := sendRequest(member, "Hello").Record.ID
 	member.Sync(nil, buildTasks("a", 500)...)
@@ -55,6 +66,7 @@ func TestRestoreIntoANewAccountReturnsEveryRecord(t *testing.T) {
 }
 
 func TestFiveYearsOfCheckInsAreRestored(t *testing.T) {
+	t.Parallel()
 	const checkInCount = 5478
 	answers := make([]map[string]any, 11)
 	for index := range answers {
@@ -90,6 +102,7 @@ func onboardAfterExport(t *testing.T) ([]byte, *testserver.Member) {
 }
 
 func TestRestoreFillsOnlyTheSettingsThatANewAccountLeftUnset(t *testing.T) {
+	t.Parallel()
 	content, member := onboardAfterExport(t)
 	restoreArchive(member, content)
 	expectedFields := map[string]any{"displayName": "Sam", "dayStartTime": "04:00", "pausedUntil": "2027-05-01", "region": "IE", "onboardingCompleted": true}
@@ -97,12 +110,14 @@ func TestRestoreFillsOnlyTheSettingsThatANewAccountLeftUnset(t *testing.T) {
 }
 
 func TestSecondRestoreIntoANewAccountChangesNothing(t *testing.T) {
+	t.Parallel()
 	content, member := onboardAfterExport(t)
 	restoreArchive(member, content)
 	assert.Equal(t, api.RestoreResult{UnchangedCount: 1}, restoreArchive(member, content))
 }
 
 func TestRestoreIntoTheSameAccountKeepsAClearedSetting(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	saveUser(member, -time.Hour, map[string]any{"displayName": "Sam"})
 	content := downloadArchive(t, member)
@@ -112,6 +127,7 @@ func TestRestoreIntoTheSameAccountKeepsAClearedSetting(t *testing.T) {
 }
 
 func TestRestoreGrantsNoSubscription(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	member.VerifyPurchase(purchaseToken)
 	newMember, _ := restoreIntoNewAccount(t, server, member)
@@ -119,6 +135,7 @@ func TestRestoreGrantsNoSubscription(t *testing.T) {
 }
 
 func TestRestoredContactIsNotInvitedUntilTheMemberSends(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, nil)
 	newMember, _ := restoreIntoNewAccount(t, server, member)
 	newMember.SaveContact(contactID, map[string]any{"name": "Joanna"})
@@ -129,6 +146,7 @@ func TestRestoredContactIsNotInvitedUntilTheMemberSends(t *testing.T) {
 }
 
 func TestInviteToARestoredContactReachesTheirDevice(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, pushFields)
 	registerDevice(t, server.SignIn(contactEmail))
 	newMember, _ := restoreIntoNewAccount(t, server, member)
@@ -137,6 +155,7 @@ func TestInviteToARestoredContactReachesTheirDevice(t *testing.T) {
 }
 
 func TestRestoreSkipsAContactWhoseAddressIsTaken(t *testing.T) {
+	t.Parallel()
 	_, member := createInvite(t, nil)
 	content := downloadArchive(t, member)
 	member.Save(api.RecordTypeContact, contactID, nil)
@@ -145,6 +164,7 @@ func TestRestoreSkipsAContactWhoseAddressIsTaken(t *testing.T) {
 }
 
 func TestRestoreRevivesDeletedRecordsAndKeepsNewerOnes(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t, func(options *app.Options) { options.ObjectStore = nil }).SignIn(memberEmail)
 	member.Sync(nil, buildTasks("a", 2)...)
 	content := downloadArchive(t, member)
@@ -156,6 +176,7 @@ func TestRestoreRevivesDeletedRecordsAndKeepsNewerOnes(t *testing.T) {
 }
 
 func TestSecondRestoreChangesNothing(t *testing.T) {
+	t.Parallel()
 	_, member, _ := createAcceptedInvite(t, nil)
 	content := downloadArchive(t, member)
 	member.Save(api.RecordTypeContact, contactID, nil)
@@ -166,6 +187,7 @@ func TestSecondRestoreChangesNothing(t *testing.T) {
 }
 
 func TestBadArchiveNamesTheCauseAndChangesNothing(t *testing.T) {
+	t.Parallel()
 	const header = `{"format": "evenkeel-archive", "version": 1, "records": `
 	const task = `{"type": "task", "id": "a", "updatedAt": "2026-04-05T10:00:00Z",
 		"data": {"title": "Task", "urgent": true, "load": "low", "recurrence": "none", "status": "open"}}`
@@ -184,7 +206,7 @@ func TestBadArchiveNamesTheCauseAndChangesNothing(t *testing.T) {
 		"no records":     {buildArchive(header + "null}"), "archive_invalid", "no records array", 400},
 		"large record":   {buildArchive(header + `[{"data": "` + strings.Repeat("a", 4<<20) + `"}]}`), "archive_invalid", "at most", 400},
 		"large upload":   {strings.Repeat("a", archive.MaxArchiveBytes+1), "archive_too_large", "32 MiB", 413},
-		"large document": {buildArchive(strings.Repeat(" ", archive.MaxDocumentBytes+1)), "archive_too_large", "100 MiB", 413},
+		"large document": {buildZipWithDeclaredSize(t, archive.MaxDocumentBytes+1), "archive_too_large", "100 MiB", 413},
 	} {
 		t.Run(name, func(t *testing.T) {
 			server := testserver.New(t)

@@ -47,6 +47,7 @@ func registerDevice(t *testing.T, member *testserver.Member) {
 }
 
 func TestInviteGoesOutWithoutASweepAndDoesNotBlockSync(t *testing.T) {
+	t.Parallel()
 	texts := make(chan string)
 	createInvite(t, nil, func(options *app.Options) {
 		options.SMSSender = func(_ context.Context, _, _, text string) error {
@@ -58,6 +59,7 @@ func TestInviteGoesOutWithoutASweepAndDoesNotBlockSync(t *testing.T) {
 }
 
 func TestReplayedBatchSendsOneInvite(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	record := testserver.BuildRecord(api.RecordTypeContact, contactID, baseTime, testserver.BuildContactData(nil))
@@ -67,6 +69,7 @@ func TestReplayedBatchSendsOneInvite(t *testing.T) {
 }
 
 func TestRemindersGoAfter48HoursAnd7Days(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	server.GetInvitePath()
 	var actualCounts []int
@@ -79,6 +82,7 @@ func TestRemindersGoAfter48HoursAnd7Days(t *testing.T) {
 }
 
 func TestReminderSurvivesARestart(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	server.GetInvitePath()
 	server.Restart()
@@ -87,6 +91,7 @@ func TestReminderSurvivesARestart(t *testing.T) {
 }
 
 func TestAnsweredInviteGetsNoReminder(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, nil)
 	server.Respond(server.GetInvitePath(), "accept")
 	server.Advance(8 * day)
@@ -94,6 +99,7 @@ func TestAnsweredInviteGetsNoReminder(t *testing.T) {
 }
 
 func TestReminderWaitsForQuietHoursToEnd(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, nightQuietFields)
 	server.GetInvitePath()
 	server.Advance(2*day + 11*time.Hour)
@@ -103,6 +109,7 @@ func TestReminderWaitsForQuietHoursToEnd(t *testing.T) {
 }
 
 func TestInviteInQuietHoursIsQueuedUntilTheyEnd(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, noonQuietFields)
 	contact := member.GetContact(contactID)
 	assert.Equal(t, "queued", contact["inviteDelivery"])
@@ -113,12 +120,14 @@ func TestInviteInQuietHoursIsQueuedUntilTheyEnd(t *testing.T) {
 }
 
 func TestRemovingQuietHoursReleasesAQueuedInvite(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, noonQuietFields)
 	member.SaveContact(contactID, nil)
 	assert.Len(t, server.ListMessages("invite"), 1)
 }
 
 func TestNothingIsSentWhileTheOutcomeCannotBeStored(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, noonQuietFields)
 	db, err := sql.Open("sqlite3", server.Options.DatabasePath)
 	require.NoError(t, err)
@@ -131,6 +140,7 @@ func TestNothingIsSentWhileTheOutcomeCannotBeStored(t *testing.T) {
 }
 
 func TestShutdownDuringASendDoesNotRepeatTheInvite(t *testing.T) {
+	t.Parallel()
 	sweepContext, shutDown := context.WithCancel(t.Context())
 	server, _ := createInvite(t, noonQuietFields, func(options *app.Options) {
 		sendSMS := options.SMSSender
@@ -149,6 +159,7 @@ func TestShutdownDuringASendDoesNotRepeatTheInvite(t *testing.T) {
 }
 
 func TestTemporaryFailureIsRetried(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil, failSMS(1, errGatewayBusy))
 	assert.Equal(t, "sending", member.GetContact(contactID)["inviteDelivery"])
 	server.Advance(time.Minute)
@@ -156,6 +167,7 @@ func TestTemporaryFailureIsRetried(t *testing.T) {
 }
 
 func TestInviteFailsAfterTheLastAttempt(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil, failSMS(6, errGatewayBusy))
 	for range 7 {
 		server.Advance(time.Hour)
@@ -164,17 +176,20 @@ func TestInviteFailsAfterTheLastAttempt(t *testing.T) {
 }
 
 func TestPermanentFailureIsNotRetried(t *testing.T) {
+	t.Parallel()
 	_, member := createInvite(t, nil, failSMS(1, errors.New("status=403")))
 	assert.Equal(t, "failed", member.GetContact(contactID)["inviteDelivery"])
 }
 
 func TestPushContactWithoutADeviceGetsEmail(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, pushFields)
 	message := server.ListMessages("invite")[0]
 	assert.Equal(t, []string{"email", contactEmail}, []string{message.Channel, message.To})
 }
 
 func TestInviteChannelFollowsTheContactsDevice(t *testing.T) {
+	t.Parallel()
 	for name, testCase := range map[string]struct {
 		method, path, expectedChannel string
 	}{
@@ -194,6 +209,7 @@ func TestInviteChannelFollowsTheContactsDevice(t *testing.T) {
 }
 
 func TestDeviceTokenMovesToTheLatestSession(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	registerDevice(t, server.SignIn(contactEmail))
 	member := server.SignIn(memberEmail)
@@ -203,6 +219,7 @@ func TestDeviceTokenMovesToTheLatestSession(t *testing.T) {
 }
 
 func TestInvalidDeviceTokenIsDeletedAndEmailIsSent(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, func(options *app.Options) {
 		options.PushSenders[api.PlatformIos] = failingPushSender{notify.ErrDeviceTokenInvalid}
 	})
@@ -213,6 +230,7 @@ func TestInvalidDeviceTokenIsDeletedAndEmailIsSent(t *testing.T) {
 }
 
 func TestControlCharactersInANameDoNotReachAMessage(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	member.Save(api.RecordTypeUser, member.UserID, map[string]any{"displayName": "Sam\r\nBcc:\u202e {{link}}"})

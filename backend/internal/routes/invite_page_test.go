@@ -25,6 +25,7 @@ func createSharedInvite(t *testing.T) (*testserver.Server, *testserver.Member, s
 }
 
 func TestMailScannerLeavesTheInvitePending(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	path := server.GetInvitePath()
 	for _, method := range []string{http.MethodHead, http.MethodGet} {
@@ -35,6 +36,7 @@ func TestMailScannerLeavesTheInvitePending(t *testing.T) {
 }
 
 func TestPrivateLinkAcceptsStopsAndReopens(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	path := server.GetInvitePath()
 	var actualStates []any
@@ -46,6 +48,7 @@ func TestPrivateLinkAcceptsStopsAndReopens(t *testing.T) {
 }
 
 func TestUnknownAndRevokedLinksGetTheSamePage(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	path := server.GetInvitePath()
 	alteredPage := server.Send(http.MethodGet, path[:len(path)-4]+"AAAA", "", nil)
@@ -57,6 +60,7 @@ func TestUnknownAndRevokedLinksGetTheSamePage(t *testing.T) {
 }
 
 func TestPageEscapesTheMembersText(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, nil)
 	member.Save(api.RecordTypeUser, member.UserID, map[string]any{"displayName": "<b>Sam</b>"})
 	sendRequest(member, "<script>alert(1)</script>")
@@ -66,11 +70,13 @@ func TestPageEscapesTheMembersText(t *testing.T) {
 }
 
 func TestPageOmitsTheMembersNotesAboutTheContact(t *testing.T) {
+	t.Parallel()
 	server, _, path := createAcceptedInvite(t, map[string]any{"name": "Nickname", "preferences": "Private note"})
 	assert.NotRegexp(t, "Nickname|Private note|"+memberEmail, string(server.Send(http.MethodGet, path, "", nil).Body))
 }
 
 func TestPageSendsNoReferrerAndAllowsNoScript(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, nil)
 	header := server.Send(http.MethodGet, server.GetInvitePath(), "", nil).Header
 	assert.Equal(t, "no-referrer", header.Get("Referrer-Policy"))
@@ -78,6 +84,7 @@ func TestPageSendsNoReferrerAndAllowsNoScript(t *testing.T) {
 }
 
 func TestInvalidFormGetsAPageAndChangesNothing(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, nil)
 	response := server.Send(http.MethodPost, path+"/quiet-hours", "", "quietStart=25:00&quietEnd=07:00&timezone=UTC")
 	assert.Equal(t, http.StatusBadRequest, response.Status)
@@ -86,18 +93,21 @@ func TestInvalidFormGetsAPageAndChangesNothing(t *testing.T) {
 }
 
 func TestShareLinkIsRefusedWhenAChannelExists(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	server.GetInvitePath()
 	member.Send(http.MethodGet, "/contacts/jo/share-link", nil).RequireError(http.StatusConflict, "share_link_unavailable")
 }
 
 func TestShareLinkAcceptsAPendingInvite(t *testing.T) {
+	t.Parallel()
 	server, member, path := createSharedInvite(t)
 	server.Respond(path, "accept")
 	assert.Equal(t, "accepted", member.GetContact(contactID)["inviteState"])
 }
 
 func TestShareLinkNeverReopens(t *testing.T) {
+	t.Parallel()
 	server, member, path := createSharedInvite(t)
 	server.Respond(path, "stop")
 	assert.Equal(t, http.StatusConflict, server.Respond(path, "accept").Status)
@@ -105,11 +115,13 @@ func TestShareLinkNeverReopens(t *testing.T) {
 }
 
 func TestShareLinkCannotSetQuietHours(t *testing.T) {
+	t.Parallel()
 	server, _, path := createSharedInvite(t)
 	assert.Equal(t, http.StatusForbidden, server.Send(http.MethodPost, path+"/quiet-hours", "", "quietStart=07:00&quietEnd=07:00&timezone=UTC").Status)
 }
 
 func TestAppLinkFilesComeFromSettings(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, func(options *app.Options) {
 		options.AppLinks = routes.AppLinkSettings{BundleID: "app.evenkeel", AppleTeamID: "TEAM", AndroidFingerprints: []string{"AA:BB"}}
 	})

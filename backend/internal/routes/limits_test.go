@@ -24,11 +24,13 @@ func buildTaskWithField(id, fieldName string, value any) api.UnvalidatedRecord {
 }
 
 func TestBodyOverTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Send(http.MethodPost, "/sync", strings.Repeat(" ", 8<<20+1)).RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
 }
 
 func TestRecordOverALimitIsRejected(t *testing.T) {
+	t.Parallel()
 	var nestedValue any = 1
 	for range 8 {
 		nestedValue = []any{nestedValue}
@@ -44,12 +46,14 @@ func TestRecordOverALimitIsRejected(t *testing.T) {
 }
 
 func TestUnknownFieldsAreKept(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Sync(nil, buildTaskWithField("a", "futureField", "kept"))
 	assert.Equal(t, "kept", member.GetData(api.RecordTypeTask, "a")["futureField"])
 }
 
 func TestFullAccountRejectsOnlyNewRecords(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t, func(options *app.Options) {
 		options.AccountLimits = services.AccountLimits{RecordCount: 2, DataBytes: 1 << 20}
 	}).SignIn(memberEmail)
@@ -60,6 +64,7 @@ func TestFullAccountRejectsOnlyNewRecords(t *testing.T) {
 }
 
 func TestLargeRecordsShortenAPage(t *testing.T) {
+	t.Parallel()
 	var tasks []api.UnvalidatedRecord
 	for index := range 10 {
 		tasks = append(tasks, buildTaskWithField(fmt.Sprint(index), "unknown", strings.Repeat("a", 500<<10)))
@@ -68,6 +73,7 @@ func TestLargeRecordsShortenAPage(t *testing.T) {
 }
 
 func TestRequestRateIsLimitedPerMember(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t, func(options *app.Options) {
 		options.RateLimits.PerMember = routes.RateLimit{Interval: time.Hour, Burst: 1}
 	}).SignIn(memberEmail)
@@ -76,6 +82,7 @@ func TestRequestRateIsLimitedPerMember(t *testing.T) {
 }
 
 func TestDeletingARecordFreesItsBytes(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t, func(options *app.Options) {
 		options.AccountLimits = services.AccountLimits{RecordCount: 100, DataBytes: 1500}
 	}).SignIn(memberEmail)
@@ -88,6 +95,7 @@ func TestDeletingARecordFreesItsBytes(t *testing.T) {
 }
 
 func TestWinnersOverThePageSizeArriveByPaging(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	var largeTasks []api.UnvalidatedRecord
 	for index := range 10 {
@@ -98,6 +106,7 @@ func TestWinnersOverThePageSizeArriveByPaging(t *testing.T) {
 }
 
 func TestFieldInAnotherLetterCaseDoesNotReplaceTheValidatedOne(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	server.Send(http.MethodPost, "/auth/request-code", "", `{"email": "sam@example.test", "EMAIL": "not an address"}`)
 	assert.Equal(t, memberEmail, server.Outbox.ListMessages()[0].To)

@@ -55,6 +55,7 @@ var logCases = map[string]logCase{
 }
 
 func TestLogsHoldNoAddressCodeTokenOrText(t *testing.T) {
+	t.Parallel()
 	for name, testCase := range logCases {
 		t.Run(name, func(t *testing.T) {
 			var output bytes.Buffer

@@ -25,6 +25,7 @@ func respondInApp(contact *testserver.Member, action api.InviteAction) testserve
 }
 
 func TestSigningInWithAnInvitedEmailShowsTheInvite(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, pushFields)
 	invites := listReceivedInvites(server.SignIn(contactEmail))
 	require.Len(t, invites, 1)
@@ -33,6 +34,7 @@ func TestSigningInWithAnInvitedEmailShowsTheInvite(t *testing.T) {
 }
 
 func TestMemberLearnsOfTheContactsAccountOnlyOnAcceptance(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	contact := server.SignIn(contactEmail)
 	claimInvite(contact, server.GetInvitePath())
@@ -42,6 +44,7 @@ func TestMemberLearnsOfTheContactsAccountOnlyOnAcceptance(t *testing.T) {
 }
 
 func TestContactReopensInTheApp(t *testing.T) {
+	t.Parallel()
 	server, _ := createInvite(t, pushFields)
 	contact := server.SignIn(contactEmail)
 	respondInApp(contact, api.InviteActionStop)
@@ -49,6 +52,7 @@ func TestContactReopensInTheApp(t *testing.T) {
 }
 
 func TestRemovedInviteIsNotListed(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, pushFields)
 	contact := server.SignIn(contactEmail)
 	respondInApp(contact, api.InviteActionDecline)
@@ -57,6 +61,7 @@ func TestRemovedInviteIsNotListed(t *testing.T) {
 }
 
 func TestMemberCannotActOnTheirContactsInvite(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, pushFields)
 	invitePath := "/received-invites/" + listReceivedInvites(server.SignIn(contactEmail))[0].ID
 	member.Send(http.MethodPost, invitePath+"/response", api.InviteResponseRequest{Action: "accept"}).RequireError(http.StatusNotFound, "not_found")
@@ -65,17 +70,20 @@ func TestMemberCannotActOnTheirContactsInvite(t *testing.T) {
 }
 
 func TestMemberCannotClaimTheirOwnShareLink(t *testing.T) {
+	t.Parallel()
 	_, member, sharePath := createSharedInvite(t)
 	claimInvite(member, sharePath).RequireError(http.StatusConflict, "own_invite")
 }
 
 func TestShareLinkCannotTakeAClaimedInvite(t *testing.T) {
+	t.Parallel()
 	server, _, sharePath := createSharedInvite(t)
 	claimInvite(server.SignIn(contactEmail), sharePath)
 	claimInvite(server.SignIn("other@example.test"), sharePath).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestAccountThatClaimedAShareLinkCannotReopen(t *testing.T) {
+	t.Parallel()
 	server, _, sharePath := createSharedInvite(t)
 	contact := server.SignIn(contactEmail)
 	claimInvite(contact, sharePath)
@@ -84,6 +92,7 @@ func TestAccountThatClaimedAShareLinkCannotReopen(t *testing.T) {
 }
 
 func TestPushToAShareLinkClaimCarriesNoPrivateLink(t *testing.T) {
+	t.Parallel()
 	server, member, sharePath := createSharedInvite(t)
 	contact := server.SignIn(contactEmail)
 	registerDevice(t, contact)

@@ -12,6 +12,7 @@ import (
 )
 
 func TestRoutesMatchTheOpenAPIDocument(t *testing.T) {
+	t.Parallel()
 	var expectedRoutes, actualRoutes []string
 	for pathTemplate, item := range schema.Document.Paths.Map() {
 		for method := range item.Operations() {
@@ -27,6 +28,7 @@ func TestRoutesMatchTheOpenAPIDocument(t *testing.T) {
 }
 
 func TestEveryProtectedRouteRefusesASignedOutCaller(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	for pathTemplate, item := range schema.Document.Paths.Map() {
 		for method, operation := range item.Operations() {

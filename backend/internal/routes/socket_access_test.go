@@ -40,6 +40,7 @@ var accessChecksByEvent = map[string]func(t *testing.T, owner, other chat){
 }
 
 func TestNoSocketEventReachesAnotherMembersData(t *testing.T) {
+	t.Parallel()
 	for name, checkAccess := range accessChecksByEvent {
 		t.Run(name, func(t *testing.T) {
 			owner := createChat(t, stubModel{})
@@ -49,6 +50,7 @@ func TestNoSocketEventReachesAnotherMembersData(t *testing.T) {
 }
 
 func TestEverySocketEventHasAnAccessCheck(t *testing.T) {
+	t.Parallel()
 	sourcePaths, err := filepath.Glob("../realtime/*.go")
 	require.NoError(t, err)
 	var actualNames []string

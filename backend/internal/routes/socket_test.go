@@ -12,16 +12,19 @@ import (
 )
 
 func TestHandshakeAcceptsTheAuthObjectFromAnotherOrigin(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	header := http.Header{"Origin": {"http://localhost:8081"}}
 	assert.NotEmpty(t, server.DialSocket(header, `{"token":"`+server.SignIn(memberEmail).Token+`"}`).ReadSessionID())
 }
 
 func TestHandshakeWithoutATokenIsRefused(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, "unauthorized", testserver.New(t).DialSocket(nil, "").ReadConnectError())
 }
 
 func TestEndingASessionClosesItsSocket(t *testing.T) {
+	t.Parallel()
 	for path, method := range map[string]string{"/auth/sign-out": http.MethodPost, "/account": http.MethodDelete} {
 		member := testserver.New(t).SignIn(memberEmail)
 		socket := member.Connect()
@@ -32,6 +35,7 @@ func TestEndingASessionClosesItsSocket(t *testing.T) {
 }
 
 func TestInviteChangeIsEmittedToBothSides(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, pushFields)
 	path := server.GetInvitePath()
 	contact := server.SignIn(contactEmail)
@@ -42,6 +46,7 @@ func TestInviteChangeIsEmittedToBothSides(t *testing.T) {
 }
 
 func TestRequestAndRemovalAreEmittedToTheContact(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, pushFields)
 	socket := server.SignIn(contactEmail).Connect()
 	sendRequest(member, "Hello")

@@ -41,16 +41,19 @@ func getSubscription(member *testserver.Member) any {
 }
 
 func TestNewAccountIsFree(t *testing.T) {
+	t.Parallel()
 	assert.JSONEq(t, `{"status": "free"}`, string(testserver.New(t).SignIn(memberEmail).Send(http.MethodGet, "/subscription", nil).Body))
 }
 
 func TestVerifiedPurchaseActivatesTheSubscription(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	assert.Equal(t, api.SubscriptionActive, *testserver.Decode[api.SubscriptionStatus](member.VerifyPurchase(purchaseToken)).Status)
 	assert.Equal(t, "active", getSubscription(member))
 }
 
 func TestUnconfirmedPurchaseLeavesTheAccountFree(t *testing.T) {
+	t.Parallel()
 	for expectedCode, testCase := range map[string]struct {
 		result         stubVerifier
 		expectedStatus int
@@ -68,18 +71,21 @@ func TestUnconfirmedPurchaseLeavesTheAccountFree(t *testing.T) {
 }
 
 func TestOnePurchaseUnlocksOneAccount(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	server.SignIn(memberEmail).VerifyPurchase(purchaseToken)
 	server.SignIn(contactEmail).VerifyPurchase(purchaseToken).RequireError(http.StatusConflict, "purchase_in_use")
 }
 
 func TestPurchaseBelongsToTheAccountThatItNames(t *testing.T) {
+	t.Parallel()
 	server, verifier := createServerWithStubVerifier(t)
 	verifier.purchase.AccountToken = server.SignIn(memberEmail).UserID
 	server.SignIn(contactEmail).VerifyPurchase(purchaseToken).RequireError(http.StatusConflict, "purchase_in_use")
 }
 
 func TestPurchaseOfADeletedAccountCanBeRestored(t *testing.T) {
+	t.Parallel()
 	server, verifier := createServerWithStubVerifier(t)
 	firstAccount := server.SignIn(memberEmail)
 	verifier.purchase.AccountToken = firstAccount.UserID
@@ -91,6 +97,7 @@ func TestPurchaseOfADeletedAccountCanBeRestored(t *testing.T) {
 }
 
 func TestReplacedPurchaseNoLongerUnlocks(t *testing.T) {
+	t.Parallel()
 	server, verifier := createServerWithStubVerifier(t)
 	member, firstPurchase := server.SignIn(memberEmail), verifier.purchase
 	member.VerifyPurchase(purchaseToken)
@@ -102,6 +109,7 @@ func TestReplacedPurchaseNoLongerUnlocks(t *testing.T) {
 }
 
 func TestRecheckAtExpiryAppliesTheStoresStatus(t *testing.T) {
+	t.Parallel()
 	for name, testCase := range map[string]struct {
 		result         stubVerifier
 		expectedStatus string
@@ -123,6 +131,7 @@ func TestRecheckAtExpiryAppliesTheStoresStatus(t *testing.T) {
 }
 
 func TestRecoveredPaymentReactivatesTheSubscription(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	server.StoreVerifier.SetExpired(purchaseToken, true)
@@ -133,11 +142,13 @@ func TestRecoveredPaymentReactivatesTheSubscription(t *testing.T) {
 }
 
 func TestUnconfiguredStoreVerifiesNothing(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, func(options *app.Options) { options.Stores = nil })
 	server.SignIn(memberEmail).VerifyPurchase(purchaseToken).RequireError(http.StatusConflict, "store_not_configured")
 }
 
 func TestFeaturesListOnlyWhatIsConfigured(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t, func(options *app.Options) {
 		delete(options.Stores, api.StoreApple)
 		options.CompanionModel, options.SMSSender, options.TermsURL = nil, nil, new("https://evenkeel.test/terms")

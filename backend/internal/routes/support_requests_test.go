@@ -32,6 +32,7 @@ func buildRefusal(reason api.RefusalReason) api.SupportRequestResult {
 }
 
 func TestRequestCarriesTheMessageAndTheLink(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, nil)
 	assert.Equal(t, api.DeliveryResultSent, sendRequest(member, "Can you call?").Result)
 	body := server.ListMessages("supportRequest")[0].Body
@@ -40,6 +41,7 @@ func TestRequestCarriesTheMessageAndTheLink(t *testing.T) {
 }
 
 func TestLongestRequestFitsInAnSMS(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, nil)
 	sendRequest(member, strings.Repeat("🥄", 500))
 	body := server.ListMessages("supportRequest")[0].Body
@@ -48,6 +50,7 @@ func TestLongestRequestFitsInAnSMS(t *testing.T) {
 }
 
 func TestPushOmitsTheMembersMessage(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, pushFields)
 	registerDevice(t, server.SignIn(contactEmail))
 	sendRequest(member, "I am in a flare")
@@ -57,6 +60,7 @@ func TestPushOmitsTheMembersMessage(t *testing.T) {
 }
 
 func TestRequestNeedsConsent(t *testing.T) {
+	t.Parallel()
 	server, member := createInvite(t, nil)
 	assert.Equal(t, buildRefusal(api.RefusalReasonNotAccepted), sendRequest(member, "Hello"))
 	server.Respond(server.GetInvitePath(), "stop")
@@ -64,6 +68,7 @@ func TestRequestNeedsConsent(t *testing.T) {
 }
 
 func TestRequestInQuietHoursIsRefusedAndNeverSent(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, nightQuietFields)
 	server.Advance(11 * time.Hour)
 	result := sendRequest(member, "Hello")
@@ -74,6 +79,7 @@ func TestRequestInQuietHoursIsRefusedAndNeverSent(t *testing.T) {
 }
 
 func TestQuietHoursThatTheContactSetOutlastTheMembersEdit(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, nil)
 	server.Send(http.MethodPost, path+"/quiet-hours", "", "quietStart=17:00&quietEnd=18:00&timezone=Asia%2FKolkata")
 	member.SaveContact(contactID, map[string]any{"contactQuietHours": nil})
@@ -81,12 +87,14 @@ func TestQuietHoursThatTheContactSetOutlastTheMembersEdit(t *testing.T) {
 }
 
 func TestRequestWithoutAChannelIsRefused(t *testing.T) {
+	t.Parallel()
 	server, member, sharePath := createSharedInvite(t)
 	server.Respond(sharePath, "accept")
 	assert.Equal(t, buildRefusal(api.RefusalReasonChannelUnavailable), sendRequest(member, "Hello"))
 }
 
 func TestFailedRequestIsRefusedAndNotStored(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, nil)
 	server.Options.SMSSender = func(context.Context, string, string, string) error { return errGatewayBusy }
 	server.Restart()
@@ -95,6 +103,7 @@ func TestFailedRequestIsRefusedAndNotStored(t *testing.T) {
 }
 
 func TestEleventhRequestOfAnHourIsLimited(t *testing.T) {
+	t.Parallel()
 	_, member, _ := createAcceptedInvite(t, nil)
 	for range 10 {
 		sendRequest(member, "Hello")
@@ -103,6 +112,7 @@ func TestEleventhRequestOfAnHourIsLimited(t *testing.T) {
 }
 
 func TestAnswerOnThePageReachesTheMember(t *testing.T) {
+	t.Parallel()
 	server, member, path := createAcceptedInvite(t, nil)
 	requestID := sendRequest(member, "Hello").Record.ID
 	server.Send(http.MethodPost, path+"/requests/"+requestID+"/answer", "", "answer=later")
@@ -110,6 +120,7 @@ func TestAnswerOnThePageReachesTheMember(t *testing.T) {
 }
 
 func TestAnswerInTheAppReachesTheMember(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, pushFields)
 	sendRequest(member, "Hello")
 	contact := server.SignIn(contactEmail)
@@ -119,6 +130,7 @@ func TestAnswerInTheAppReachesTheMember(t *testing.T) {
 }
 
 func TestNewAddressCannotReachEarlierRequests(t *testing.T) {
+	t.Parallel()
 	server, member, _ := createAcceptedInvite(t, nil)
 	requestID := sendRequest(member, "For the first address").Record.ID
 	member.SaveContact(contactID, pushFields)

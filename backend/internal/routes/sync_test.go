@@ -24,6 +24,7 @@ func buildTasks(idPrefix string, taskCount int) []api.UnvalidatedRecord {
 }
 
 func TestLastWriteWins(t *testing.T) {
+	t.Parallel()
 	for name, testCase := range map[string]struct {
 		offset        time.Duration
 		expectedTitle string
@@ -42,6 +43,7 @@ func TestLastWriteWins(t *testing.T) {
 }
 
 func TestLosingWriteReturnsTheWinner(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	cursor := member.Sync(nil, testserver.BuildTask("a", "Winner", baseTime)).Cursor
 	response := member.Sync(&cursor, testserver.BuildTask("a", "Stale", baseTime.Add(-time.Hour)))
@@ -50,6 +52,7 @@ func TestLosingWriteReturnsTheWinner(t *testing.T) {
 }
 
 func TestLatestDuplicateInOneBatchWins(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Sync(nil,
 		testserver.BuildTask("a", "First", baseTime),
@@ -59,12 +62,14 @@ func TestLatestDuplicateInOneBatchWins(t *testing.T) {
 }
 
 func TestReplayedBatchDoesNotAdvanceTheCursor(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	cursor := member.Sync(nil, buildTasks("a", 3)...).Cursor
 	assert.Equal(t, cursor, member.Sync(&cursor, buildTasks("a", 3)...).Cursor)
 }
 
 func TestFutureTimestampIsRejectedAsClockSkew(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	response := member.Sync(nil, testserver.BuildTask("a", "Task", time.Now().Add(6*time.Minute)))
 	require.Len(t, response.Rejected, 1)
@@ -72,6 +77,7 @@ func TestFutureTimestampIsRejectedAsClockSkew(t *testing.T) {
 }
 
 func TestInvalidRecordDoesNotFailItsBatch(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	response := member.Sync(nil, testserver.BuildTask("invalid", "", baseTime), testserver.BuildTask("valid", "Task", baseTime))
 	require.Len(t, response.Rejected, 1)
@@ -80,6 +86,7 @@ func TestInvalidRecordDoesNotFailItsBatch(t *testing.T) {
 }
 
 func TestRejectionNamesTheField(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	for fieldName, value := range map[string]any{"dueDate": "2027-02-30", "load": "huge", "projectId": "a b", "urgent": "yes"} {
 		task := testserver.BuildTask("a", "Task", baseTime)
@@ -89,6 +96,7 @@ func TestRejectionNamesTheField(t *testing.T) {
 }
 
 func TestOptionalFieldsAcceptNull(t *testing.T) {
+	t.Parallel()
 	task := testserver.BuildTask("a", "Task", baseTime)
 	task["data"].(map[string]any)["dueDate"] = nil
 	task["data"].(map[string]any)["projectId"] = nil
@@ -96,6 +104,7 @@ func TestOptionalFieldsAcceptNull(t *testing.T) {
 }
 
 func TestTombstoneSyncsWithoutData(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	cursor := member.Sync(nil, testserver.BuildTask("a", "Task", baseTime)).Cursor
 	response := member.Sync(&cursor, testserver.BuildRecord(api.RecordTypeTask, "a", baseTime.Add(time.Second), nil))
@@ -103,6 +112,7 @@ func TestTombstoneSyncsWithoutData(t *testing.T) {
 }
 
 func TestPullIsPaged(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Sync(nil, buildTasks("a", 500)...)
 	firstPage := member.Sync(nil, buildTasks("b", 500)...)
@@ -112,29 +122,34 @@ func TestPullIsPaged(t *testing.T) {
 }
 
 func TestBatchOverTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	response := testserver.New(t).SignIn(memberEmail).Send(http.MethodPost, "/sync", api.SyncRequest{Records: buildTasks("a", 501)})
 	assert.Contains(t, response.RequireError(http.StatusBadRequest, "invalid_request"), "body.records")
 }
 
 func TestCursorFromAnotherDatabaseIsInvalid(t *testing.T) {
+	t.Parallel()
 	cursor := testserver.New(t).SignIn(memberEmail).Sync(nil).Cursor
 	request := api.SyncRequest{Cursor: &cursor, Records: buildTasks("a", 1)}
 	testserver.New(t).SignIn(memberEmail).Send(http.MethodPost, "/sync", request).RequireError(http.StatusConflict, "cursor_invalid")
 }
 
 func TestClientCannotWriteSubscription(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Sync(nil, testserver.BuildRecord(api.RecordTypeUser, member.UserID, baseTime, map[string]any{"subscription": "active"}))
 	assert.Equal(t, "free", member.GetData(api.RecordTypeUser, member.UserID)["subscription"])
 }
 
 func TestRecordsAreScopedToTheirOwner(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	server.SignIn(memberEmail).Sync(nil, buildTasks("a", 1)...)
 	server.SignIn("jo@example.test").Send(http.MethodGet, "/records/task/a0", nil).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestRecordsSurviveARestart(t *testing.T) {
+	t.Parallel()
 	server := testserver.New(t)
 	member := server.SignIn(memberEmail)
 	member.Sync(nil, buildTasks("a", 1)...)
@@ -143,6 +158,7 @@ func TestRecordsSurviveARestart(t *testing.T) {
 }
 
 func TestPutReturnsTheStoredWinner(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Send(http.MethodPut, "/records/task/a", testserver.BuildTask("a", "Winner", baseTime))
 	response := member.Send(http.MethodPut, "/records/task/a", testserver.BuildTask("a", "Stale", baseTime.Add(-time.Hour)))
@@ -150,6 +166,7 @@ func TestPutReturnsTheStoredWinner(t *testing.T) {
 }
 
 func TestListOmitsTombstones(t *testing.T) {
+	t.Parallel()
 	member := testserver.New(t).SignIn(memberEmail)
 	member.Sync(nil, testserver.BuildTask("live", "Task", baseTime), testserver.BuildRecord(api.RecordTypeTask, "deleted", baseTime, nil))
 	page := testserver.Decode[api.RecordPage](member.Send(http.MethodGet, "/records/task", nil))
