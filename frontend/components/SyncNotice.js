@@ -20,7 +20,7 @@ export function SyncNotice() {
 
   if (session?.isExpired) {
     return (
-      <ListCard aria-live="polite">
+      <ListCard>
         <ListRow
           icon="cloud-key-outline"
           tone="neutral"
@@ -33,7 +33,7 @@ export function SyncNotice() {
   }
   if (rejectedCount > 0) {
     return (
-      <ListCard aria-live="polite">
+      <ListCard>
         <ListRow
           icon="cloud-off-outline"
           tone="neutral"
@@ -46,7 +46,7 @@ export function SyncNotice() {
   }
   if (!errorCode || pendingRecords.length === 0) return null;
   return (
-    <View aria-live="polite" style={styles.chip}>
+    <View style={styles.chip}>
       <Touchable onPress={() => navigation.navigate('SyncStatus')} style={styles.target}>
         <Chip icon="cloud-off-outline" label={t('sync.savedLocally')} />
       </Touchable>

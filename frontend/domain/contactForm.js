@@ -26,7 +26,7 @@ export function createContactValues(contact, { role = 'buddy', memberName, devic
 }
 
 /** Returns where the invite goes: an E.164 number or a lower-case email. It is undefined for an invalid number. */
-export function getAddress({ method, phoneText, email }, region) {
+function getAddress({ method, phoneText, email }, region) {
   return method === 'sms' ? parsePhoneNumber(phoneText, region)?.number : email.trim().toLowerCase();
 }
 

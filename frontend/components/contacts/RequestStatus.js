@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { toTimeOfDay } from '../../domain/dates';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -48,14 +48,7 @@ function StatusPanel({ icon, tone, title, detail }) {
 export function RequestStatus({ name, request, failure }) {
   const { t } = useTranslation();
   const status = (request || failure) && describeStatus({ name, request, failure }, t);
-  const announcement = status ? `${status.title}. ${status.detail}` : '';
-  const lastAnnouncement = useRef(announcement);
-
-  useEffect(() => {
-    if (announcement && announcement !== lastAnnouncement.current)
-      AccessibilityInfo.announceForAccessibility(announcement);
-    lastAnnouncement.current = announcement;
-  }, [announcement]);
+  useChangeAnnouncement(status ? `${status.title}. ${status.detail}` : '');
 
   return status ? <StatusPanel {...status} /> : null;
 }

@@ -3,6 +3,7 @@ import { useToday } from '../../context/ClockContext';
 import { useUser } from '../../context/RecordsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { formatRelativeDate } from '../../locales/formatDates';
@@ -21,6 +22,7 @@ export function ReminderSwitch() {
   const { pausedUntil } = useUser();
   const today = useToday();
   const status = useReminderStatus();
+  useChangeAnnouncement(status === 'blocked' ? t('reminders.blockedTitle') : '');
 
   async function changeOptIn(remindersEnabled) {
     if (remindersEnabled) await notifications.requestPermission();
@@ -38,7 +40,7 @@ export function ReminderSwitch() {
         />
       </ListCard>
       {status === 'blocked' && (
-        <Card tone="Caution" aria-live="polite">
+        <Card tone="Caution">
           <Text variant="bodyStrong">{t('reminders.blockedTitle')}</Text>
           <Text>{t('reminders.blockedMessage')}</Text>
           <Button

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Card } from '../Card';
 import { Text } from '../Text';
 
@@ -8,9 +7,7 @@ export const FOOTER_MAX_FONT_SCALE = 1.3;
 
 /** Shows and announces what came of a request to the store. */
 export function PurchaseNotice({ text, children }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return (
     <Card tone="neutral">
       <Text variant="secondary" align="center" maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}>

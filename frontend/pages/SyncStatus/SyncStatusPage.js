@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldError } from '../../components/inputs/Field';
@@ -30,7 +29,7 @@ export function SyncStatusPage({ navigation }) {
   const status = useSyncStatus();
   const { lastSyncedAt } = useSyncState();
   const now = useNow();
-  const request = useRequest('syncStatus.errors');
+  const request = useRequest();
   const records = usePendingRecords();
   const rejectedRecords = records.filter(({ rejection }) => rejection);
 
@@ -50,14 +49,12 @@ export function SyncStatusPage({ navigation }) {
 
   return (
     <Page header={<PageHeader title={t('syncStatus.title')} />} footer={footer}>
-      <View aria-live="polite">
-        <EmptyState
-          icon={STATUS_ICONS[status]}
-          tone={status === 'synced' ? 'GO' : 'neutral'}
-          title={t(`syncStatus.states.${status}.title`)}
-          message={t(`syncStatus.states.${status}.message`)}
-        />
-      </View>
+      <EmptyState
+        icon={STATUS_ICONS[status]}
+        tone={status === 'synced' ? 'GO' : 'neutral'}
+        title={t(`syncStatus.states.${status}.title`)}
+        message={t(`syncStatus.states.${status}.message`)}
+      />
       {lastSyncedAt && (
         <Text variant="secondary" align="center">
           {t('syncStatus.lastSynced', { when: formatDayAndTime(lastSyncedAt, now) })}
