@@ -147,6 +147,7 @@ test('editing a task, a focus session and a pause', async ({ page }) => {
   await getText(page, 'Routines are paused').waitFor();
   await capturePage(page, 'today-paused');
   await getButton(page, 'Resume').click();
+  await getText(page, 'Welcome back').waitFor();
   await capturePage(page, 'today-welcome-back');
 });
 

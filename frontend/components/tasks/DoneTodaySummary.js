@@ -24,6 +24,7 @@ export function DoneTodaySummary() {
               <TaskCheckbox label={completion.title} isChecked onPress={() => reopenTask(completion)} />
             }
             title={completion.title}
+            titleLineCount={4}
             subtitle={toTimeOfDay(completion.at)}
           />
         ))}

@@ -18,6 +18,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
     <ListRow
       leading={<TaskCheckbox label={task.title} onPress={() => completeTask(task)} />}
       title={task.title}
+      titleLineCount={4}
       subtitle={subtitle}
       trailing={
         isEssentialTask(task) ? (

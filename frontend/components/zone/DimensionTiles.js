@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     columnGap: SPACING.tiny,
     rowGap: SPACING.gap,
-    marginHorizontal: -SPACING.gap,
+    marginHorizontal: -SPACING.small,
   },
   item: { alignItems: 'center', gap: SPACING.tiny, maxWidth: 160 },
   tile: {

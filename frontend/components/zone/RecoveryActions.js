@@ -42,7 +42,6 @@ function RecoveryActionRow({ action }) {
 
   const deleteUse = () => write([deleteItem('recoveryActionUse', currentUse.id)]);
   const pressProps = useSingleTap(currentUse ? deleteUse : recordUse);
-  const labelKey = currentUse ? 'recovery.chosen' : 'recovery.doThis';
   return (
     <ListRow
       title={t('common.quoted', { text: action.text })}
@@ -52,8 +51,8 @@ function RecoveryActionRow({ action }) {
           tone={action.zone === 'Stop' ? 'Stop' : 'GO'}
           isSmall
           icon={currentUse && 'check'}
-          label={t(labelKey)}
-          aria-label={t(`${labelKey}Label`, { text: action.text })}
+          label={t(currentUse ? 'recovery.chosen' : 'recovery.doThis')}
+          aria-label={t(currentUse ? 'recovery.chosenLabel' : 'recovery.doThisLabel', { text: action.text })}
           {...pressProps}
         />
       }

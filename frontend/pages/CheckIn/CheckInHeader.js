@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { CHECK_IN_KINDS } from '../../domain/checkIns';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { HEADER_MAX_FONT_SCALE } from '../../styles/tokens';
 
 /** The title is a button that changes the kind of check-in. */
 export function CheckInHeader({ kind, onChangeKind }) {
@@ -21,7 +22,12 @@ export function CheckInHeader({ kind, onChangeKind }) {
         onPress={() => setIsChoosingKind(true)}
         style={styles.button}
       >
-        <Text role="heading" variant={isNarrow ? 'button' : 'section'} style={styles.title}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          variant={isNarrow ? 'button' : 'section'}
+          style={styles.title}
+        >
           {t(`checkIn.kinds.${kind}`)}
         </Text>
         <Icon name="menu-down" size={20} />

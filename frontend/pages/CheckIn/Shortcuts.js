@@ -5,6 +5,7 @@ import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { useToday } from '../../context/ClockContext';
 import { ZONES } from '../../domain/zone';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { formatRelativeDate } from '../../locales/formatDates';
 import { ZONE_ICONS } from '../../styles/icons';
 import { SPACING } from '../../styles/tokens';
@@ -13,6 +14,9 @@ import { SPACING } from '../../styles/tokens';
 export function Shortcuts({ copiedFromDate, disabled, onPickZone, onCopyAnswers }) {
   const { t } = useTranslation();
   const today = useToday();
+  const copiedMessage =
+    copiedFromDate && t('checkIn.answersCopied', { date: formatRelativeDate(copiedFromDate, today) });
+  useChangeAnnouncement(copiedMessage);
   return (
     <View style={styles.container}>
       <Text variant="secondary">{t('checkIn.pickZone')}</Text>
@@ -41,14 +45,7 @@ export function Shortcuts({ copiedFromDate, disabled, onPickZone, onCopyAnswers 
           onPress={onCopyAnswers}
         />
       )}
-      <View aria-live="polite">
-        {Boolean(copiedFromDate) && (
-          <Note
-            icon="history"
-            text={t('checkIn.answersCopied', { date: formatRelativeDate(copiedFromDate, today) })}
-          />
-        )}
-      </View>
+      {Boolean(copiedMessage) && <Note icon="history" text={copiedMessage} />}
     </View>
   );
 }

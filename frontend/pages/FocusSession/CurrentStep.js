@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import { ZoneBackground } from '../../components/zone/ZoneBackground';
 import { useTheme } from '../../context/ThemeContext';
 import { countDoneSteps } from '../../domain/steps';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentZone } from '../../hooks/useCurrentZone';
 import { RADIUS, SPACING } from '../../styles/tokens';
 
@@ -15,10 +16,11 @@ export function CurrentStep({ task, stepIndex }) {
   const { steps = [], title } = task;
   const step = steps[stepIndex];
   const taskLabel = t(steps.length > 0 ? 'focus.stepsDone' : 'focus.oneThing');
+  useChangeAnnouncement(step?.text ?? taskLabel);
 
   return (
     <ZoneBackground zone={zone} style={styles.card}>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <Text variant="label" color={cardColors.accent}>
           {step ? t('focus.stepPosition', { position: stepIndex + 1, total: steps.length }) : taskLabel}
         </Text>

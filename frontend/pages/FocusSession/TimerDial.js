@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useForeground } from '../../context/useForeground';
 import { toTimeOfDay } from '../../domain/dates';
 import { readTimer } from '../../domain/focusSessions';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../styles/tokens';
 
 const REFRESH_INTERVAL_MS = 1_000;
@@ -42,6 +43,7 @@ export function TimerDial({ session, children }) {
   const { colors } = useTheme();
   const { remainingMinutes, remainingFraction } = readTimer(session, useNowMs());
   const hasEnded = remainingMinutes === 0;
+  useChangeAnnouncement(hasEnded && t('focus.timerEnded'));
 
   return (
     <View style={styles.row}>
@@ -57,7 +59,7 @@ export function TimerDial({ session, children }) {
         <Icon name={hasEnded ? 'check' : 'timer-sand'} size={28} color={colors.primary} />
       </View>
       <View style={styles.text}>
-        <Text variant="cardTitle" aria-live={hasEnded ? 'polite' : 'off'}>
+        <Text variant="cardTitle">
           {hasEnded ? t('focus.timerEnded') : t('focus.minutesLeft', { count: remainingMinutes })}
         </Text>
         <Text variant="secondary">

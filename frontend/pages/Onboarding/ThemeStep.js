@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { ZoneBackground } from '../../components/zone/ZoneBackground';
 import { useUser } from '../../context/RecordsContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useSubscription } from '../../hooks/useSubscription';
 import { QUEST_LANGUAGE, STANDARD_LANGUAGE } from '../../locales/i18n';
@@ -23,15 +24,17 @@ function ThemePreview({ theme }) {
   const isQuestTheme = theme === 'quest';
   const translateInTheme = i18n.getFixedT(isQuestTheme ? QUEST_LANGUAGE : STANDARD_LANGUAGE);
   const { capacity, remaining, budget } = EXAMPLE;
+  const headline = translateInTheme('today.headlines.Caution');
+  useChangeAnnouncement(headline);
   return (
     <ZoneBackground zone="Caution" capacity={capacity} style={styles.card}>
       <View style={styles.top}>
-        <View style={styles.headline} aria-live="polite">
+        <View style={styles.headline}>
           <Text variant="captionStrong" color={cardColors.accent}>
             {t('questTheme.example')}
           </Text>
           <Text variant="section" color={cardColors.text}>
-            {translateInTheme('today.headlines.Caution')}
+            {headline}
           </Text>
         </View>
         <Icon name="waves" size={40} color={cardColors.accent} />

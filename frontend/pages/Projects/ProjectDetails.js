@@ -38,6 +38,7 @@ function MiniGoalRow({ miniGoal, project }) {
     <ListRow
       leading={<TaskCheckbox label={title} isChecked={done} disabled={!canEdit} onPress={toggleMiniGoal} />}
       title={title}
+      titleLineCount={4}
       subtitle={done || isWithinProject(due, project) ? date : t('projects.outsideDates', { date })}
       onPress={canEdit ? openEditor : undefined}
     />

@@ -21,6 +21,7 @@ export function RunningSessionRow() {
       <ListRow
         icon={isTimerRunning ? 'timer-sand' : 'play'}
         title={t('focus.continueTask', { title: runningSession.task.title })}
+        titleLineCount={2}
         subtitle={isTimerRunning && t('focus.timerEndsAt', { time: toTimeOfDay(timerEndsAt) })}
         onPress={() => navigation.navigate('FocusSession')}
       />

@@ -76,7 +76,7 @@ export function ZoneCard({ zone, checkIn }) {
   return (
     <ZoneBackground zone={zone} capacity={zone === 'Stop' ? 0 : (capacity ?? undefined)} style={styles.card}>
       <View style={styles.top}>
-        <View style={styles.headline} aria-live="polite">
+        <View style={styles.headline}>
           <ZoneBadge zone={zone} cardColors={cardColors} />
           <Text variant="cardTitle" color={cardColors.text}>
             {t(`today.headlines.${zoneName}`)}

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
@@ -14,6 +14,7 @@ import { useItem } from '../../context/RecordsContext';
 import { useTheme } from '../../context/ThemeContext';
 import { saveItem } from '../../domain/changes';
 import { computeCapacity, getEffectiveZone } from '../../domain/zone';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useTodayItems } from '../../hooks/useTodayItems';
 import { ZONE_ICONS } from '../../styles/icons';
@@ -37,7 +38,7 @@ export function ZoneResultPage({ navigation, route }) {
   const goToToday = () => navigation.popTo('Tabs', { screen: 'Today' });
 
   useCloseOnLaterDate();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(t(`zones.${zoneName}`)), [t, zoneName]);
+  useAnnouncement(t(`zones.${zoneName}`));
 
   return (
     <Page
