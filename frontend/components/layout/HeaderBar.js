@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../styles/tokens';
+import { HEADER_MAX_FONT_SCALE, SPACING } from '../../styles/tokens';
 import { ActivePresetBar } from '../sensory/ActivePresetBar';
+import { MaxFontScaleContext } from '../Text';
 
 /** A header's row, below the status bar. While a sensory preset is on, its exit is above the row. */
 export function HeaderBar({ hasPresetBar = true, children }) {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: top + SPACING.gap }]}>
-      {hasPresetBar && <ActivePresetBar />}
-      <View style={styles.row}>{children}</View>
-    </View>
+    <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
+      <View testID="header" style={[styles.bar, { paddingTop: top + SPACING.gap }]}>
+        {hasPresetBar && <ActivePresetBar />}
+        <View style={styles.row}>{children}</View>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

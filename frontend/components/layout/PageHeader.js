@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { HEADER_MAX_FONT_SCALE, SPACING } from '../../styles/tokens';
+import { SPACING } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { HeaderBar } from './HeaderBar';
@@ -39,7 +39,7 @@ export function PageHeader({
       <View style={styles.title}>
         {children}
         {Boolean(title) && (
-          <Text variant="section" numberOfLines={2} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+          <Text variant="section" numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { HEADER_MAX_FONT_SCALE } from '../../styles/tokens';
 import { SensoryIconButton } from '../sensory/SensoryButton';
 import { Text } from '../Text';
 import { HeaderBar } from './HeaderBar';
@@ -9,10 +8,10 @@ export function TabHeader({ title, subtitle }) {
   return (
     <HeaderBar>
       <View style={styles.text}>
-        <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        <Text variant="secondary" numberOfLines={1}>
           {subtitle}
         </Text>
-        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        <Text variant="title" numberOfLines={2}>
           {title}
         </Text>
       </View>

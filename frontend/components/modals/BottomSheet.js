@@ -5,9 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
-import { HEADER_MAX_FONT_SCALE, RADIUS, SPACING } from '../../styles/tokens';
+import { HEADER_MAX_FONT_SCALE, MAX_FONT_SCALE, RADIUS, SPACING } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { MaxFontScaleContext, Text } from '../Text';
 import { ToastHost } from '../toast';
 
 function OpenSheet({ onClose, title, children }) {
@@ -46,7 +46,8 @@ function OpenSheet({ onClose, title, children }) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
           >
-            {children}
+            {/* A header can own a sheet. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
