@@ -85,7 +85,6 @@ func (s subscriptionStatus) buildPurchase(settings AppStoreSettings, environment
 		ID:           environment + ":" + s.OriginalTransactionID,
 		AccountToken: strings.ToLower(transaction.AppAccountToken),
 		IsActive:     s.Status == appStoreStatusActive || s.Status == appStoreStatusGracePeriod,
-		IsTest:       environment == environmentSandbox,
 		ExpiresAt:    time.UnixMilli(expiresAtMs).UTC(),
 	}, nil
 }

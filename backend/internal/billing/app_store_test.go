@@ -95,7 +95,7 @@ func TestAppStoreVerifiesASandboxPurchaseWithoutTheProductionHost(t *testing.T) 
 	purchase, err := fixture.verifyTransaction(t, sandboxClaims)
 	require.NoError(t, err)
 	assert.Equal(t, billing.Purchase{
-		ID: "Sandbox:" + originalTransactionID, AccountToken: accountToken, IsActive: true, IsTest: true, ExpiresAt: paidPeriodEnd,
+		ID: "Sandbox:" + originalTransactionID, AccountToken: accountToken, IsActive: true, ExpiresAt: paidPeriodEnd,
 	}, purchase)
 	assert.Zero(t, fixture.production.CountRequests())
 }

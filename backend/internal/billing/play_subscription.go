@@ -36,8 +36,7 @@ type playLineItem struct {
 
 // buildPurchase checks the subscription against settings and evaluates its expiry at now.
 func (s *playSubscription) buildPurchase(settings PlaySettings, purchaseToken string, now time.Time) (Purchase, error) {
-	isTest := s.TestPurchase != nil
-	if isTest && !settings.AllowTestPurchases {
+	if s.TestPurchase != nil && !settings.AllowTestPurchases {
 		return Purchase{}, fmt.Errorf("%w: a test purchase requires PLAY_ALLOW_TEST_PURCHASES", ErrInvalidPurchase)
 	}
 	itemIndex := slices.IndexFunc(s.LineItems, func(item playLineItem) bool { return item.ProductID == settings.ProductID })
@@ -50,7 +49,6 @@ func (s *playSubscription) buildPurchase(settings PlaySettings, purchaseToken st
 		AccountToken: s.AccountIdentifiers.ObfuscatedAccountID,
 		IsActive:     slices.Contains(entitledPlayStates, s.State) && expiresAt.After(now),
 		IsPending:    s.State == playStatePending,
-		IsTest:       isTest,
 		ExpiresAt:    expiresAt,
 	}
 	// The linked purchase stays valid until its replacement is paid.

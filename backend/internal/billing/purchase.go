@@ -32,8 +32,6 @@ type Purchase struct {
 	IsActive bool
 	// IsPending marks an inactive Play purchase whose first payment is not complete.
 	IsPending bool
-	// IsTest marks an App Store sandbox purchase or a Play license tester's purchase.
-	IsTest bool
 	// ExpiresAt is the end of the paid period or grace period. It can be zero when IsActive is false.
 	ExpiresAt time.Time
 }
