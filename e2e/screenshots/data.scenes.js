@@ -1,14 +1,11 @@
 import { doubleTextSize } from '../support/accessibility';
 import { chooseFile, downloadFile, openSettingsRow, restoreArchive } from '../support/dataFiles';
 import { getButton, getText, openAccount, test } from '../support/fixtures';
+import { goBack } from '../support/goBack';
 import { buildLongText, capturePage, openDemoAccount } from './capture';
 
 const TODOIST_SAMPLE_PATH = 'frontend/test/fixtures/todoist-15-columns.csv';
 
-const goBack = (page) =>
-  getButton(page, /^(Back|Close)$/)
-    .last()
-    .click();
 const buildCsvFile = (text) => ({ name: 'Home.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 
 test('export, the report, restore and deletion', async ({ page, secondPage }) => {

@@ -5,15 +5,12 @@ import { buildRecoveryAction } from 'frontend/test/builders';
 import { buildBoomDay, buildCheckInOn, buildFlare } from 'frontend/test/patternBuilders';
 import { doubleTextSize } from '../support/accessibility';
 import { chooseOption, getButton, getText, openAccount, setSubscription, test } from '../support/fixtures';
+import { goBack } from '../support/goBack';
 import { buildLongText, capturePage, openDemoAccount } from './capture';
 
 const TODAY = getLocalDate(new Date());
 
 const openPatterns = (page) => page.getByRole('tab', { name: 'Patterns' }).click();
-const goBack = (page) =>
-  getButton(page, /^(Back|Close)$/)
-    .last()
-    .click();
 
 /** Opens the page behind buttonName, captures it and returns. */
 async function captureLinkedPage(page, buttonName, name) {

@@ -8,9 +8,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PRESET_ICON } from './presetIcon';
 
-// The bar does not scroll, so its text grows less than the page's.
-const MAX_FONT_SCALE = 1.3;
-
 /** Names the preset that is on, and turns it off. */
 export function ActivePresetBar() {
   const { t } = useTranslation();
@@ -25,13 +22,13 @@ export function ActivePresetBar() {
         variant="secondary"
         color={text}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+
         style={styles.name}
       >
         {t('sensory.isOn', { name: activePreset.name })}
       </Text>
       <Touchable aria-label={t('sensory.turnOffLabel')} onPress={endEpisode} style={styles.exit}>
-        <Text variant="label" color={text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="label" color={text}>
           {t('sensory.turnOff')}
         </Text>
       </Touchable>

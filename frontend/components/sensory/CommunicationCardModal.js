@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
@@ -26,6 +27,7 @@ const READER_PRESET = createPreset({ brightness: 0.7, contrast: 'normal' });
 /** Shows the member's message in large text. It is a modal, not a route, so that it opens in every stage. */
 export function CommunicationCardModal({ onClose }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { reduceMotion } = useTheme();
   const { updateUser } = useRecordWriter();
   const { communicationCard: message } = useUser();
@@ -53,6 +55,7 @@ export function CommunicationCardModal({ onClose }) {
 
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('sensory.card.title')}

@@ -2,10 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../styles/tokens';
-
-// The switcher does not scroll, so its text grows less than the page's.
-const MAX_FONT_SCALE = 1.3;
+import { BUTTON_HEIGHT, HEADER_MAX_FONT_SCALE, RADIUS, SPACING } from '../../styles/tokens';
 
 /** Tabs for `[{ value, label }]` that stay in one row on a narrow screen. */
 export function ViewSwitcher({ label, options, value, onChange }) {
@@ -26,7 +23,7 @@ export function ViewSwitcher({ label, options, value, onChange }) {
               variant="bodyStrong"
               align="center"
               color={isSelected ? colors.background : colors.text}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

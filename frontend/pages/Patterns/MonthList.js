@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListCard } from '../../components/Card';
@@ -15,6 +16,16 @@ function groupByMonth(items, getDate) {
   return [...itemsByMonth];
 }
 
+// FlatList calls renderItem for every month again each time that it adds one.
+const Month = memo(function Month({ month, items, renderRow }) {
+  return (
+    <View style={styles.month}>
+      <SectionHeader title={formatDate(`${month}-01`, 'monthYear')} />
+      <ListCard>{items.map(renderRow)}</ListCard>
+    </View>
+  );
+});
+
 /** A virtualized list with one card of rows for each month. renderRow(item) returns a keyed row. */
 export function MonthList({ items, getDate, renderRow, ...listProps }) {
   const { bottom } = useSafeAreaInsets();
@@ -26,10 +37,7 @@ export function MonthList({ items, getDate, renderRow, ...listProps }) {
       windowSize={3}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.page }]}
       renderItem={({ item: [month, monthItems] }) => (
-        <View style={styles.month}>
-          <SectionHeader title={formatDate(`${month}-01`, 'monthYear')} />
-          <ListCard>{monthItems.map(renderRow)}</ListCard>
-        </View>
+        <Month month={month} items={monthItems} renderRow={renderRow} />
       )}
       {...listProps}
     />

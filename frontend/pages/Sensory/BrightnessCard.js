@@ -33,6 +33,9 @@ export function BrightnessCard({ value, onChange }) {
           onPress={() => changeValue(value - BRIGHTNESS_STEP)}
         />
         <Slider
+          // The native slider ignores aria-* props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-label={label}
           aria-valuemin={100 * MIN_BRIGHTNESS}
           aria-valuemax={100}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
@@ -7,13 +6,12 @@ import { SPACING } from '../../../styles/tokens';
 const CHART_AREA_HEIGHT = 134;
 
 /** Takes the zone chart's space while its period is loading, unreadable or empty. */
-export function ChartPlaceholder({ icon, tone, textKey, children }) {
-  const { t } = useTranslation();
+export function ChartPlaceholder({ icon, tone, text, children }) {
   return (
-    <View aria-live="polite" style={styles.placeholder}>
+    <View style={styles.placeholder}>
       <IconTile icon={icon} tone={tone} size={64} isRound />
       <Text variant="secondary" align="center">
-        {t(textKey)}
+        {text}
       </Text>
       {children}
     </View>

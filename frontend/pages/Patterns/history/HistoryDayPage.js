@@ -10,6 +10,7 @@ import { useToday } from '../../../context/ClockContext';
 import { useItems } from '../../../context/RecordsContext';
 import { shiftDate } from '../../../domain/dates';
 import { listFlaresInPeriod } from '../../../domain/flares';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatDate } from '../../../locales/formatDates';
 import { ZONE_ICONS } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
@@ -27,6 +28,7 @@ export function HistoryDayPage({ navigation, route }) {
   const { days, status } = useDays(period);
   const flares = listFlaresInPeriod(useItems('flare'), period, today);
   const checkIns = days[0]?.checkIns ?? [];
+  useChangeAnnouncement(formatDate(date, 'weekdayDayMonth'));
 
   return (
     <Page header={<PageHeader title={t('historyDay.title')} />}>
@@ -36,7 +38,7 @@ export function HistoryDayPage({ navigation, route }) {
           label={t('historyDay.previous')}
           onPress={() => navigation.setParams({ date: shiftDate(date, -1) })}
         />
-        <View style={styles.date} aria-live="polite">
+        <View style={styles.date}>
           <Text variant="cardTitle" align="center">
             {formatDate(date, 'weekday')}
           </Text>

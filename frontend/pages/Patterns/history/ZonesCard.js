@@ -13,7 +13,7 @@ import { HISTORY_RANGES, countZones, splitIntoColumns } from '../../../domain/hi
 import { ZONE_ICONS } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
 import { CardTitle } from '../CardTitle';
-import { HISTORY_STATUSES } from '../HistoryStatus';
+import { useHistoryNotice } from '../useHistoryNotice';
 import { ChartAxis } from './ChartAxis';
 import { ChartPlaceholder } from './ChartPlaceholder';
 import { describePeriod } from './describeDays';
@@ -37,7 +37,7 @@ function EmptyPeriod({ isCurrent }) {
   return (
     <ChartPlaceholder
       icon={ZONE_ICONS.unknown}
-      textKey={isCurrent ? 'history.emptyCurrentPeriod' : 'history.emptyPeriod'}
+      text={t(isCurrent ? 'history.emptyCurrentPeriod' : 'history.emptyPeriod')}
     >
       {isCurrent && (
         <Button
@@ -59,7 +59,7 @@ export const ZonesCard = memo(function ZonesCard({ view, onChangeView, period, d
   const { rangeName, periodOffset } = view;
   const { daysPerColumn } = HISTORY_RANGES[rangeName];
   const hasFlare = days.some((day) => day.hasFlare);
-  const isLoaded = status === 'loaded';
+  const notice = useHistoryNotice(status);
   const hasChart = hasFlare || days.some(({ checkIns }) => checkIns.length > 0);
 
   function openColumn(columnDays) {
@@ -89,8 +89,8 @@ export const ZonesCard = memo(function ZonesCard({ view, onChangeView, period, d
           )}
         </>
       )}
-      {isLoaded && !hasChart && <EmptyPeriod isCurrent={periodOffset === 0} />}
-      {!isLoaded && <ChartPlaceholder tone="neutral" {...HISTORY_STATUSES[status]} />}
+      {!notice && !hasChart && <EmptyPeriod isCurrent={periodOffset === 0} />}
+      {notice && <ChartPlaceholder tone="neutral" {...notice} />}
       <View style={styles.pager}>
         <IconButton
           variant="plain"
