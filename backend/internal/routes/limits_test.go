@@ -111,3 +111,8 @@ func TestFieldInAnotherLetterCaseDoesNotReplaceTheValidatedOne(t *testing.T) {
 	server.Send(http.MethodPost, "/auth/request-code", "", `{"email": "sam@example.test", "EMAIL": "not an address"}`)
 	assert.Equal(t, memberEmail, server.Outbox.ListMessages()[0].To)
 }
+
+func TestRecordFieldInAnotherLetterCaseIsNotActedOn(t *testing.T) {
+	server, _ := createInvite(t, map[string]any{"QUIETSTART": "00:00", "QUIETEND": "23:59"})
+	assert.Len(t, server.ListMessages("invite"), 1)
+}

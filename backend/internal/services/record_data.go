@@ -8,6 +8,7 @@ import (
 	"evenkeel/backend/api"
 	"evenkeel/backend/internal/database"
 	"evenkeel/backend/internal/models"
+	"evenkeel/backend/internal/schema"
 )
 
 // findLiveRecord returns a record with its decoded data, or nil for both when it is missing or deleted.
@@ -22,7 +23,7 @@ func findLiveRecord[Data any](queries *database.Queries, userID string, recordTy
 
 func decodeData[Data any](record *models.Record) (*Data, error) {
 	var data Data
-	err := json.Unmarshal(record.Data, &data)
+	err := schema.DecodeJSON(record.Data, &data)
 	return &data, err
 }
 

@@ -19,8 +19,8 @@ export function WelcomeBackCard({ onDismiss }) {
 
   async function clearPastDueDates() {
     const isWritten = await writeWithUndo({
-      changes: pastDueTasks.map((task) => saveItem('task', { ...task, dueDate: null })),
-      undoChanges: pastDueTasks.map((task) => saveItem('task', task)),
+      changes: pastDueTasks.map(({ id }) => saveItem('task', { id, dueDate: null })),
+      undoChanges: pastDueTasks.map(({ id, dueDate }) => saveItem('task', { id, dueDate })),
       message: t('welcomeBack.cleared'),
     });
     if (isWritten) onDismiss();
