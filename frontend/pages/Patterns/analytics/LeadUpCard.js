@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../context/ClockContext';
 import { MIN_FLARE_COUNT, MIN_OTHER_DAY_COUNT, compareLeadUp } from '../../../domain/flareAnalytics';
-import { getFlareDates } from '../../../domain/flares';
+import { getFlareDates, listFlaresInPeriod } from '../../../domain/flares';
 import { useQuestionnaire } from '../../../hooks/useQuestionnaire';
 import { getDimensionIcon } from '../../../styles/icons';
 import { SPACING } from '../../../styles/tokens';
@@ -44,14 +44,15 @@ function Comparison({ comparison: { dimension, flares, leadUpDays, otherDays } }
   );
 }
 
-function Comparisons({ flares, checkIns }) {
+function Comparisons({ flares, checkIns, startDate }) {
   const { t } = useTranslation();
   const questionnaire = useQuestionnaire();
   const today = useToday();
   const { comparisons, flareCount, otherDayCount } = useMemo(() => {
     const dimensions = questionnaire.map(({ dimension }) => dimension);
-    return compareLeadUp({ flares, checkIns, dimensions, today });
-  }, [flares, checkIns, questionnaire, today]);
+    const periodFlares = listFlaresInPeriod(flares, { startDate, endDate: today }, today);
+    return compareLeadUp({ flares: periodFlares, checkIns, dimensions, today });
+  }, [flares, checkIns, startDate, questionnaire, today]);
 
   if (comparisons.length === 0) {
     return (
@@ -85,7 +86,7 @@ export function LeadUpCard({ flares }) {
       <Card>
         <CardTitle>{t('flareAnalytics.leadUpTitle')}</CardTitle>
         <HistoryStatus status={status} />
-        {status === 'loaded' && <Comparisons flares={flares} checkIns={checkIns} />}
+        {status === 'loaded' && <Comparisons flares={flares} checkIns={checkIns} startDate={startDate} />}
       </Card>
       {hasEarlierFlare && <EarlierYearsPrompt onInclude={includeEarlier} />}
     </>

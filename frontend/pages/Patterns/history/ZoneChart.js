@@ -5,7 +5,7 @@ import { useToday } from '../../../context/ClockContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { SPACING } from '../../../styles/tokens';
 import { buildBarPath, buildFlarePath, useChartWidth } from './chartGeometry';
-import { describeColumn } from './describeDays';
+import { describeColumns } from './describeDays';
 
 const PLOT_HEIGHT = 98;
 const FLARE_TOP = PLOT_HEIGHT + SPACING.small;
@@ -42,6 +42,7 @@ export function ZoneChart({ columns, onSelect }) {
   const { colors } = useTheme();
   const today = useToday();
   const width = useChartWidth();
+  const labels = describeColumns(columns, today, t);
   const flarePath = buildFlarePath(columns, width, { y: FLARE_TOP, height: FLARE_HEIGHT, maxRadius: 2 });
 
   return (
@@ -53,11 +54,11 @@ export function ZoneChart({ columns, onSelect }) {
         <Path d={flarePath} fill={colors.text} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.columns]}>
-        {columns.map((days) => (
+        {columns.map((days, index) => (
           <Pressable
             key={days[0].date}
             role="button"
-            aria-label={describeColumn(days, today, t)}
+            aria-label={labels[index]}
             onPress={() => onSelect(days)}
             style={({ pressed }) => [styles.column, pressed && { backgroundColor: colors.shadow }]}
           />

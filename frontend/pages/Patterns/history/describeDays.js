@@ -25,6 +25,16 @@ export function describeDayZone({ zone, checkIns }, t) {
   return t(checkIns.length > 0 ? 'history.noZone' : 'history.noCheckIn');
 }
 
+/** Returns a `t` that translates each key and parameter set once. A year's columns repeat the same few phrases. */
+function cacheTranslations(t) {
+  const textsByKey = new Map();
+  return (key, parameters) => {
+    const cacheKey = JSON.stringify([key, parameters]);
+    if (!textsByKey.has(cacheKey)) textsByKey.set(cacheKey, t(key, parameters));
+    return textsByKey.get(cacheKey);
+  };
+}
+
 function describeZoneCounts(days, t) {
   const counts = countZones(days);
   const parts = ZONES.filter((zone) => counts[zone] > 0).map((zone) =>
@@ -33,8 +43,7 @@ function describeZoneCounts(days, t) {
   return parts.length > 0 ? parts : [t('history.noZones')];
 }
 
-/** Returns the accessible name of a chart column of one or more days. */
-export function describeColumn(days, today, t) {
+function describeColumn(days, today, t) {
   const parts =
     days.length === 1
       ? [formatDate(days[0].date, 'weekdayDayMonth'), describeDayZone(days[0], t)]
@@ -44,4 +53,10 @@ export function describeColumn(days, today, t) {
         ];
   if (days.some(({ hasFlare }) => hasFlare)) parts.push(t('history.flare'));
   return parts.join(', ');
+}
+
+/** Returns the accessible name of each chart column, which holds one or more days. */
+export function describeColumns(columns, today, t) {
+  const translate = cacheTranslations(t);
+  return columns.map((days) => describeColumn(days, today, translate));
 }
