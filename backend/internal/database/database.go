@@ -22,7 +22,8 @@ const InMemoryPath = ":memory:"
 
 const (
 	// synchronous=FULL makes an acknowledged commit survive a power loss.
-	connectionOptions = "?_journal_mode=WAL&_synchronous=FULL&_busy_timeout=5000&_foreign_keys=on&_secure_delete=on&_stmt_cache_size=32"
+	// database/sql gives a connection to one goroutine at a time, so SQLite's own mutex is off.
+	connectionOptions = "?_journal_mode=WAL&_synchronous=FULL&_busy_timeout=5000&_foreign_keys=on&_secure_delete=on&_stmt_cache_size=32&_mutex=no"
 	readerCount       = 4
 )
 

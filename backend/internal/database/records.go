@@ -11,6 +11,11 @@ import (
 // recordInsertBatchSize keeps a statement below SQLite's limit of 32,766 variables.
 const recordInsertBatchSize = 500
 
+var replaceRecord = clause.OnConflict{
+	Columns:   []clause.Column{{Name: "user_id"}, {Name: "type"}, {Name: "id"}},
+	DoUpdates: clause.AssignmentColumns([]string{"sequence", "updated_at_ms", "deleted", "data"}),
+}
+
 // PageLimit ends a page at RecordCount records, or with the record that takes its data past ByteCount.
 type PageLimit struct {
 	RecordCount int
@@ -50,7 +55,7 @@ func (q *Queries) FindRecords(userID string, keys []models.RecordKey) (map[model
 // GetLastSequence returns the account's highest sequence, or 0 when it has no records.
 func (q *Queries) GetLastSequence(userID string) (int64, error) {
 	var sequence int64
-	err := q.db.Raw("SELECT coalesce(max(sequence), 0) FROM records WHERE user_id = ?", userID).Scan(&sequence).Error
+	err := q.db.Raw("SELECT coalesce(max(sequence), 0) FROM records WHERE user_id = ?", userID).Row().Scan(&sequence)
 	return sequence, err
 }
 
@@ -67,7 +72,7 @@ func (q *Queries) SaveRecords(userID string, records []*models.Record) error {
 		sequence++
 		record.UserID, record.Sequence = userID, sequence
 	}
-	return q.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(records, recordInsertBatchSize).Error
+	return q.db.Clauses(replaceRecord).CreateInBatches(records, recordInsertBatchSize).Error
 }
 
 // GetUsage returns the account's highest sequence and the size last stored with SetDataBytes.
