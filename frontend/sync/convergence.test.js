@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deleteItem } from '../domain/changes';
 import { RecordStore } from '../storage/RecordStore';
 import { buildTask } from '../test/builders';
