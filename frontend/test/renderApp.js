@@ -48,7 +48,7 @@ export function flushPromises() {
 }
 
 /** Renders App on services, as a launch of the phone app would. */
-export async function launchApp(services) {
+async function launchApp(services) {
   renderedServices = services;
   render(<App services={services} />);
   await screen.findAllByRole('button');
