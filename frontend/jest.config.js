@@ -36,6 +36,8 @@ const logicProject = {
 process.env.TZ = 'America/Chicago';
 
 module.exports = {
-  testTimeout: 60_000,
+  // A page's modules are transformed within the first test that opens it.
+  testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
 };
