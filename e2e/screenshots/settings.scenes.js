@@ -53,7 +53,8 @@ test('unsynced changes, offline and with an expired session', async ({ page, con
   });
   await getText(page, 'Book the dentist').waitFor();
   await context.setOffline(true);
-  for (const title of titles) await page.getByRole('checkbox', { name: title }).click();
+  // The delay keeps each tap from counting as the second half of a double tap.
+  for (const title of titles) await page.getByRole('checkbox', { name: title }).click({ delay: 600 });
 
   await openSettings(page);
   await capturePage(page, 'settings-long-name');
