@@ -156,3 +156,18 @@ test('the store accepts writes after a failed erase', async () => {
 
   expect((await openStore()).listItems('task')).toHaveLength(1);
 });
+
+test('F21: five years of check-ins all load', async () => {
+  const checkInCount = 5_478;
+  const eightHoursMs = 8 * 3_600_000;
+  const times = Array.from({ length: checkInCount }, (_, index) => new Date(NOW - index * eightHoursMs));
+  await writeSynced(
+    await openStore(),
+    times.map((at) => buildCheckIn({ at })),
+  );
+  const store = await openStore();
+
+  await store.loadHistory('checkIn');
+
+  expect(store.listItems('checkIn')).toHaveLength(checkInCount);
+});
